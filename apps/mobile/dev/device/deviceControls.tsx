@@ -1,0 +1,29 @@
+import { createRoot } from 'react-dom/client';
+
+import { scanBarcode } from './camera';
+import { DevicePanel } from './DevicePanel';
+import { activityStore, settingsStore } from './deviceState';
+import { pressNotification } from './localNotifications';
+
+const MIN_WINDOW_WIDTH_FOR_PANEL = 900;
+
+const devDevice = {
+  configure: settingsStore.setState,
+  getActivity: activityStore.getState,
+  scanBarcode,
+  pressNotification,
+};
+
+declare global {
+  interface Window {
+    devDevice: typeof devDevice;
+  }
+}
+
+/** Exposes the simulated device to tests as `window.devDevice`, and to people as a panel. */
+export function installDeviceControls(): void {
+  window.devDevice = devDevice;
+  if (window.innerWidth >= MIN_WINDOW_WIDTH_FOR_PANEL) {
+    createRoot(document.body.appendChild(document.createElement('div'))).render(<DevicePanel />);
+  }
+}
