@@ -2,7 +2,12 @@ import type { CSSProperties } from 'react';
 import { useStore } from 'zustand';
 
 import { scanBarcode } from './camera';
-import { activityStore, PERMISSION_SETTINGS, type PermissionName, settingsStore } from './deviceState';
+import {
+  activityStore,
+  PERMISSION_SETTINGS,
+  type PermissionName,
+  settingsStore,
+} from './deviceState';
 import { pressNotification } from './localNotifications';
 
 const PERMISSION_LABELS: [PermissionName, string][] = [
@@ -16,9 +21,9 @@ function submitBarcode(form: FormData): void {
 }
 
 function updatePosition(text: string): void {
-  const [latitude = NaN, longitude = NaN] = text.split(',').map(parseFloat);
-  const isValid = Number.isFinite(latitude) && Number.isFinite(longitude);
-  settingsStore.setState({ position: isValid ? { latitude, longitude } : null });
+  const [lat = NaN, lng = NaN] = text.split(',').map(parseFloat);
+  const isValid = Number.isFinite(lat) && Number.isFinite(lng);
+  settingsStore.setState({ position: isValid ? { lat, lng } : null });
 }
 
 /** Lets a person operate the simulated device. */
@@ -30,7 +35,12 @@ export function DevicePanel() {
     <aside style={panelStyle}>
       <strong>Simulated device</strong>
       <form action={submitBarcode}>
-        <input name="barcode" aria-label="Simulated barcode" defaultValue="9780141441146" size={15} />{' '}
+        <input
+          name="barcode"
+          aria-label="Simulated barcode"
+          defaultValue="9780141441146"
+          size={15}
+        />{' '}
         <button disabled={!isCameraActive}>Show to camera</button>
       </form>
       <label>
@@ -44,7 +54,10 @@ export function DevicePanel() {
       {PERMISSION_LABELS.map(([name, label]) => (
         <label key={name}>
           {label}{' '}
-          <select value={settings[name]} onChange={({ target }) => settingsStore.setState({ [name]: target.value })}>
+          <select
+            value={settings[name]}
+            onChange={({ target }) => settingsStore.setState({ [name]: target.value })}
+          >
             {PERMISSION_SETTINGS.map((setting) => (
               <option key={setting}>{setting}</option>
             ))}
@@ -55,7 +68,9 @@ export function DevicePanel() {
         Position{' '}
         <input
           placeholder="latitude, longitude"
-          defaultValue={settings.position ? `${settings.position.latitude}, ${settings.position.longitude}` : ''}
+          defaultValue={
+            settings.position ? `${settings.position.lat}, ${settings.position.lng}` : ''
+          }
           onChange={({ target }) => updatePosition(target.value)}
         />
       </label>

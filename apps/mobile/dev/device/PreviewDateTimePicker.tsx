@@ -15,7 +15,14 @@ function parseInTimeZone(date: string, time: string, timeZone: string): Date {
   return new Date(localTimestamp - getOffset(localTimestamp - getOffset(localTimestamp)));
 }
 
-export function PreviewDateTimePicker({ mode, value, timeZone, colorScheme, accessibilityLabel, onChange }: DateTimePickerProps) {
+export function PreviewDateTimePicker({
+  mode,
+  value,
+  timeZone,
+  colorScheme,
+  accessibilityLabel,
+  onChange,
+}: DateTimePickerProps) {
   const localValue = formatInTimeZone(value, timeZone);
   const date = localValue.slice(0, 10);
   const time = localValue.slice(11, 16);
@@ -23,7 +30,9 @@ export function PreviewDateTimePicker({ mode, value, timeZone, colorScheme, acce
   function handleChange({ target }: ChangeEvent<HTMLInputElement>) {
     if (target.value !== '') {
       onChange(
-        mode === 'date' ? parseInTimeZone(target.value, time, timeZone) : parseInTimeZone(date, target.value, timeZone),
+        mode === 'date'
+          ? parseInTimeZone(target.value, time, timeZone)
+          : parseInTimeZone(date, target.value, timeZone),
       );
     }
   }
@@ -35,7 +44,14 @@ export function PreviewDateTimePicker({ mode, value, timeZone, colorScheme, acce
       value={mode === 'date' ? date : time}
       max={mode === 'date' ? '9999-12-31' : undefined}
       onChange={handleChange}
-      style={{ colorScheme, height: 44, padding: '0 12px', border: 0, borderRadius: 14, fontSize: 16 }}
+      style={{
+        colorScheme,
+        height: 44,
+        padding: '0 12px',
+        border: 0,
+        borderRadius: 14,
+        fontSize: 16,
+      }}
     />
   );
 }

@@ -11,14 +11,24 @@ function useDisplayUrl(uri: string): string | undefined {
 
   useEffect(() => {
     if (isLocalFile) {
-      readFile(uri).then((blob) => setObjectUrls({ [uri]: URL.createObjectURL(blob) }), console.warn);
+      readFile(uri).then(
+        (blob) => setObjectUrls({ [uri]: URL.createObjectURL(blob) }),
+        console.warn,
+      );
     }
   }, [isLocalFile, uri]);
 
   return isLocalFile ? objectUrls[uri] : uri;
 }
 
-export function PreviewImage({ uri, style, resizeMode = 'cover', accessibilityLabel, onLoad, onError }: DeviceImageProps) {
+export function PreviewImage({
+  uri,
+  style,
+  resizeMode = 'cover',
+  accessibilityLabel,
+  onLoad,
+  onError,
+}: DeviceImageProps) {
   return (
     <Image
       source={{ uri: useDisplayUrl(uri) }}

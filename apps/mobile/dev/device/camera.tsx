@@ -25,7 +25,11 @@ function BarcodeView({ isActive, isTorchOn, onBarcode }: BarcodeViewProps) {
     };
   }, [isActive, onBarcode]);
 
-  return <View style={[StyleSheet.absoluteFill, { backgroundColor: isTorchOn ? '#6b5f4d' : '#352f27' }]} />;
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, { backgroundColor: isTorchOn ? '#6b5f4d' : '#352f27' }]}
+    />
+  );
 }
 
 export const camera: CameraService = {

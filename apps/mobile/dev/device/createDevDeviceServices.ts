@@ -1,6 +1,7 @@
 import type { DeviceServices } from '@/device/deviceServices';
-import { type LocationService, roundPosition } from '@/device/location';
+import type { LocationService } from '@/device/location';
 import type { SecureStorage } from '@/device/secureStorage';
+import { roundCoordinates } from '@/lib/geo';
 
 import { camera } from './camera';
 import { installDeviceControls } from './deviceControls';
@@ -16,7 +17,9 @@ const location: LocationService = {
       return { status: 'denied' };
     }
     const { position } = settingsStore.getState();
-    return position === null ? { status: 'unavailable' } : { status: 'located', position: roundPosition(position) };
+    return position === null
+      ? { status: 'unavailable' }
+      : { status: 'located', position: roundCoordinates(position) };
   },
 };
 

@@ -2,10 +2,15 @@ import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { LocalNotification } from '@/device/localNotifications';
-import type { Position } from '@/device/location';
 import type { Permission } from '@/device/permissions';
+import type { Coordinates } from '@/lib/geo';
 
-export const PERMISSION_SETTINGS = ['granted', 'denied', 'ask-then-grant', 'ask-then-deny'] as const;
+export const PERMISSION_SETTINGS = [
+  'granted',
+  'denied',
+  'ask-then-grant',
+  'ask-then-deny',
+] as const;
 
 export type PermissionSetting = (typeof PERMISSION_SETTINGS)[number];
 export type PermissionName = 'cameraPermission' | 'locationPermission' | 'notificationPermission';
@@ -13,7 +18,7 @@ export type PermissionName = 'cameraPermission' | 'locationPermission' | 'notifi
 export interface DeviceSettings extends Record<PermissionName, PermissionSetting> {
   hasCamera: boolean;
   /** Null simulates a device that cannot determine its position. */
-  position: Position | null;
+  position: Coordinates | null;
 }
 
 export interface DeviceActivity {
@@ -29,7 +34,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   locationPermission: 'granted',
   notificationPermission: 'granted',
   hasCamera: true,
-  position: { latitude: -34.9058, longitude: -56.1813 },
+  position: { lat: -34.9058, lng: -56.1813 },
 };
 
 export const settingsStore = createStore<DeviceSettings>()(

@@ -1,4 +1,9 @@
-import type { DocumentPickerService, FileService, ImagePickerService, LocalFile } from '@/device/files';
+import type {
+  DocumentPickerService,
+  FileService,
+  ImagePickerService,
+  LocalFile,
+} from '@/device/files';
 
 import { createPermission, settingsStore } from './deviceState';
 
@@ -23,7 +28,11 @@ export async function readFile(uri: string): Promise<Blob> {
 
 function openFileChooser(accept: string, maxCount: number): Promise<File[]> {
   return new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept, multiple: maxCount > 1 });
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept,
+      multiple: maxCount > 1,
+    });
     input.addEventListener('change', () => resolve([...(input.files ?? [])].slice(0, maxCount)));
     input.addEventListener('cancel', () => resolve([]));
     input.click();

@@ -17,7 +17,9 @@ export const localNotifications: LocalNotificationService = {
   permission: createPermission('notificationPermission'),
   async display(notification) {
     if (settingsStore.getState().notificationPermission === 'granted') {
-      activityStore.setState({ notifications: [...getOtherNotifications(notification.id), notification] });
+      activityStore.setState({
+        notifications: [...getOtherNotifications(notification.id), notification],
+      });
     }
   },
   async cancel(notificationId) {

@@ -27,8 +27,7 @@ export interface FileService {
 export type ImageSource = 'camera' | 'gallery';
 
 export type ImagePickerResult =
-  | { status: 'picked'; files: LocalFile[] }
-  | { status: 'cancelled' | 'denied' | 'unavailable' };
+  { status: 'picked'; files: LocalFile[] } | { status: 'cancelled' | 'denied' | 'unavailable' };
 
 export interface ImagePickerService {
   pickImages(options: { source: ImageSource; maxCount: number }): Promise<ImagePickerResult>;

@@ -1,6 +1,8 @@
 function createFormData(body: unknown): FormData {
   const formData = new FormData();
-  for (const [fieldName, value] of Object.entries(body as Record<string, string | Blob | undefined>)) {
+  for (const [fieldName, value] of Object.entries(
+    body as Record<string, string | Blob | undefined>,
+  )) {
     if (value !== undefined) {
       formData.append(fieldName, value);
     }

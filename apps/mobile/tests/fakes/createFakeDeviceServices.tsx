@@ -3,7 +3,10 @@ import { Image, View } from 'react-native';
 import type { DeviceServices } from '@/device/deviceServices';
 
 function createGrantedPermission() {
-  return { getStatus: jest.fn().mockResolvedValue('granted'), request: jest.fn().mockResolvedValue(true) };
+  return {
+    getStatus: jest.fn().mockResolvedValue('granted'),
+    request: jest.fn().mockResolvedValue(true),
+  };
 }
 
 function createMemoryStorage() {
@@ -27,7 +30,7 @@ export function createFakeDeviceServices(overrides: Partial<DeviceServices> = {}
     location: {
       getApproximatePosition: jest
         .fn()
-        .mockResolvedValue({ status: 'located', position: { latitude: -34.91, longitude: -56.18 } }),
+        .mockResolvedValue({ status: 'located', position: { lat: -34.91, lng: -56.18 } }),
     },
     imagePicker: { pickImages: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
     documentPicker: { pickTextDocument: jest.fn().mockResolvedValue(null) },
@@ -45,7 +48,9 @@ export function createFakeDeviceServices(overrides: Partial<DeviceServices> = {}
       setBadgeCount: jest.fn().mockResolvedValue(undefined),
       onPress: jest.fn(() => jest.fn()),
     },
-    Image: ({ uri, ...props }) => <Image testID="device-image" source={{ uri }} {...(props as object)} />,
+    Image: ({ uri, ...props }) => (
+      <Image testID="device-image" source={{ uri }} {...(props as object)} />
+    ),
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
     MapSurface: (props) => <View testID="map-surface" {...(props as object)} />,
     vibrate: jest.fn(),
