@@ -1,0 +1,35 @@
+import { toggleValue } from '@/lib/toggleValue';
+
+import { Chip, type ChipOption } from './Chip';
+import { ChipRow } from './ChipRow';
+
+interface MultiChipGroupProps<Value extends string | number> {
+  label: string;
+  options: readonly ChipOption<Value>[];
+  values: readonly Value[];
+  onChange: (values: Value[]) => void;
+  isScrollable?: boolean;
+}
+
+export function MultiChipGroup<Value extends string | number>({
+  label,
+  options,
+  values,
+  onChange,
+  isScrollable,
+}: MultiChipGroupProps<Value>) {
+  return (
+    <ChipRow role="group" aria-label={label} isScrollable={isScrollable}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="checkbox"
+          label={option.label}
+          count={option.count}
+          isSelected={values.includes(option.value)}
+          onPress={() => onChange(toggleValue(values, option.value))}
+        />
+      ))}
+    </ChipRow>
+  );
+}

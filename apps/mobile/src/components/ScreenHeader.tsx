@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  variant?: 'large' | 'pushed' | 'modal';
+  title?: string;
+  /** The small label above a large title. */
+  eyebrow?: string;
+  /** Replaces the title. */
+  headerContent?: ReactNode;
+  actions?: ReactNode;
+  onBack?: () => void;
+}
+
+export function ScreenHeader({
+  variant = 'large',
+  title,
+  eyebrow,
+  headerContent,
+  actions,
+  onBack,
+}: ScreenHeaderProps) {
+  const navigation = useNavigation();
+  const isLarge = variant === 'large';
+  const isModal = variant === 'modal';
+
+  return (
+    <View style={styles.header}>
+      {!isLarge && (
+        <IconButton
+          icon={isModal ? X : ChevronLeft}
+          label={isModal ? 'Close' : 'Back'}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
+      <View style={styles.content}>
+        {eyebrow ? (
+          <Text variant="label" numberOfLines={1}>
+            {eyebrow}
+          </Text>
+        ) : null}
+        {headerContent ??
+          (title ? (
+            <Text
+              variant={isLarge ? 'title' : 'subheading'}
+              role="heading"
+              align={isLarge ? undefined : 'center'}
+              numberOfLines={1}
+            >
+              {title}
+            </Text>
+          ) : null)}
+      </View>
+      <View style={[styles.actions, !isLarge && styles.balancedActions]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+  },
+  content: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center', gap: 2 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // As wide as the back button, so that the title stays centred when there is no action.
+  balancedActions: { minWidth: MIN_TARGET_SIZE },
+});
