@@ -1,0 +1,22 @@
+import os
+from datetime import timedelta
+
+from celery import Celery
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+
+TASK_INTERVALS = {
+    "shelfhop.accounts.tasks.purge_expired_credentials": timedelta(hours=1),
+    "shelfhop.chat.tasks.send_unread_emails": timedelta(minutes=1),
+    "shelfhop.exchanges.tasks.expire_exchanges": timedelta(minutes=10),
+    "shelfhop.exchanges.tasks.send_exchange_reminders": timedelta(minutes=5),
+    "shelfhop.exchanges.tasks.erase_meeting_pins": timedelta(hours=1),
+}
+
+app = Celery("shelfhop")
+app.config_from_object("django.conf:settings", namespace="CELERY")
+app.autodiscover_tasks()
+app.conf.beat_schedule = {
+    task_name: {"task": task_name, "schedule": interval}
+    for task_name, interval in TASK_INTERVALS.items()
+}

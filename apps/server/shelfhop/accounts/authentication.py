@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
+from rest_framework_simplejwt.authentication import JWTAuthentication
+from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.tokens import Token
+
+from shelfhop.accounts.models import User
+from shelfhop.core.errors import NotAuthenticatedError
+
+SESSION_ID_CLAIM = "session_id"
+
+
+def get_session_id(token: Token) -> UUID:
+    return UUID(token[SESSION_ID_CLAIM])
+
+
+def decode_session_id(encoded_token: str, token_class: type[Token]) -> UUID:
+    """Check the signature, expiry and type of `encoded_token`, and return its session's id."""
+    try:
+        return get_session_id(token_class(encoded_token))  # type: ignore[arg-type]
+    except TokenError as error:
+        raise NotAuthenticatedError from error
+
+
+def get_session_user(session_id: UUID) -> User:
+    try:
+        return User.objects.get(device_sessions=session_id, is_active=True)
+    except User.DoesNotExist as error:
+        raise NotAuthenticatedError from error
+
+
+class SessionJWTAuthentication(JWTAuthentication):
+    """Accepts an access token only while its `DeviceSession` exists."""
+
+    def get_user(self, validated_token: Token) -> User:  # type: ignore[override]
+        return get_session_user(get_session_id(validated_token))
+
+
+class SessionJWTScheme(SimpleJWTScheme):  # type: ignore[no-untyped-call]
+    target_class = "shelfhop.accounts.authentication.SessionJWTAuthentication"

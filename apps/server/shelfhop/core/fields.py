@@ -1,0 +1,32 @@
+from typing import Any
+
+from django.db.models import TextChoices
+from drf_spectacular.extensions import OpenApiSerializerFieldExtension
+from drf_spectacular.plumbing import ResolvedComponent
+from rest_framework import serializers
+
+
+class EnumField(serializers.ChoiceField):
+    """A choice whose OpenAPI component is named after its `TextChoices` class."""
+
+    def __init__(self, enum: type[TextChoices], **kwargs: Any) -> None:
+        self.enum = enum
+        super().__init__(choices=enum.values, **kwargs)
+
+
+class EnumFieldExtension(OpenApiSerializerFieldExtension):  # type: ignore[no-untyped-call]
+    target_class = EnumField
+
+    def map_serializer_field(self, auto_schema: Any, direction: str) -> Any:
+        enum = self.target.enum
+        component = ResolvedComponent(
+            name=enum.__qualname__.replace(".", ""),
+            type=ResolvedComponent.SCHEMA,
+            schema={"type": "string", "enum": enum.values},
+            object=enum,
+        )
+        auto_schema.registry.register_on_missing(component)
+        if self.target.allow_null:
+            # OpenAPI 3.0 validators apply `enum` to null too, so null needs its own branch.
+            return {"oneOf": [component.ref, {"type": "string", "nullable": True, "enum": [None]}]}
+        return component.ref
