@@ -1,0 +1,18 @@
+const path = require('node:path');
+
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const HOISTED_IMAGE_URL = /^\/node_modules\/.+\.png/;
+
+// Images of hoisted packages get URLs like /assets/../../node_modules/x.png, which HTTP clients
+// normalize to a path outside Metro's asset route.
+function rewriteRequestUrl(url) {
+  return HOISTED_IMAGE_URL.test(url)
+    ? `/assets/?unstable_path=${encodeURIComponent(`../..${url}`)}`
+    : url;
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.join(__dirname, '../../node_modules')],
+  server: { rewriteRequestUrl },
+});

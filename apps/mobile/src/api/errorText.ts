@@ -1,0 +1,47 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import { getErrorResponse, isConnectionError, isTimeoutError } from './errors';
+import { accountsErrorTexts } from './errorTexts/accounts';
+import { chatErrorTexts } from './errorTexts/chat';
+import { commonErrorTexts } from './errorTexts/common';
+import { communitiesErrorTexts } from './errorTexts/communities';
+import { discoveryErrorTexts } from './errorTexts/discovery';
+import { libraryErrorTexts } from './errorTexts/library';
+import { moderationErrorTexts } from './errorTexts/moderation';
+import { transfersErrorTexts } from './errorTexts/transfers';
+import type { ErrorTexts } from './errorTexts/types';
+
+const FALLBACK_TEXT = 'Something went wrong. Try again.';
+
+const ERROR_TEXTS: ErrorTexts = {
+  ...commonErrorTexts,
+  ...accountsErrorTexts,
+  ...libraryErrorTexts,
+  ...transfersErrorTexts,
+  ...discoveryErrorTexts,
+  ...chatErrorTexts,
+  ...communitiesErrorTexts,
+  ...moderationErrorTexts,
+};
+
+function getConnectionErrorText(error: unknown): string {
+  if (!onlineManager.isOnline()) {
+    return "You're offline. Try again when you have a connection.";
+  }
+  return isTimeoutError(error)
+    ? 'This is taking too long. Check your connection and try again.'
+    : "Can't reach Shelfhop right now. Try again in a moment.";
+}
+
+/** Returns text for users. The server's `message` is for programmers; its `fields` are for users. */
+export function getErrorText(error: unknown): string {
+  if (isConnectionError(error)) {
+    return getConnectionErrorText(error);
+  }
+  const response = getErrorResponse(error);
+  if (response === undefined) {
+    return FALLBACK_TEXT;
+  }
+  const [firstFieldText] = Object.values(response.fields ?? {}).flat();
+  return firstFieldText ?? ERROR_TEXTS[response.code] ?? FALLBACK_TEXT;
+}

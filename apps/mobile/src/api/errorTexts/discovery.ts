@@ -1,0 +1,3 @@
+import type { ErrorTexts } from './types';
+
+export const discoveryErrorTexts = {} satisfies ErrorTexts;

@@ -1,0 +1,3 @@
+import type { ErrorCode } from '../generated';
+
+export type ErrorTexts = Partial<Record<ErrorCode, string>>;

@@ -1,0 +1,84 @@
+import { revokeSession, type TokenPair } from '@/api/generated';
+import { setCurrentUser } from '@/api/hooks/me';
+import { configureHttpClient } from '@/api/httpClient';
+import type { DeviceServices } from '@/device/deviceServices';
+import { removeAccountValues, removeOtherFormatVersions } from '@/lib/accountStorage';
+import { OUTBOX_KEY_PREFIX } from '@/outbox/Outbox';
+import { OUTBOXES } from '@/outbox/outboxes';
+import { checkServerHealth, startConnectivityMonitor } from '@/state/connectivity';
+
+import { startAccountSync } from './accountSync';
+import { clearCredentials, loadCredentials, saveCredentials } from './credentials';
+import { getCurrentUserId, useSessionStore } from './sessionStore';
+
+// Sign-out must also work with no connection, and without a long wait.
+const LOGOUT_TIMEOUT_MS = 3_000;
+
+let deviceServices: DeviceServices;
+let stopAccountSync: (() => void) | undefined;
+
+function stopAccount(): void {
+  stopAccountSync?.();
+  stopAccountSync = undefined;
+}
+
+/** Removes the credentials and all stored data but the outboxes, which only this account can send. */
+async function endSession({ hasExpired }: { hasExpired: boolean }): Promise<void> {
+  const userId = getCurrentUserId();
+  useSessionStore.setState({ userId: null, hasExpired });
+  stopAccount();
+  await clearCredentials();
+  if (userId !== null) {
+    await removeAccountValues(userId, (key) => !(hasExpired && key.startsWith(OUTBOX_KEY_PREFIX)));
+  }
+}
+
+async function restoreSession(): Promise<void> {
+  const credentials = await loadCredentials(deviceServices.secureStorage);
+  if (credentials) {
+    stopAccountSync = await startAccountSync(credentials.userId, deviceServices);
+  }
+  useSessionStore.setState({ isRestored: true, userId: credentials?.userId ?? null });
+  await removeOtherFormatVersions();
+}
+
+/** Connects the app to its server and resumes the stored session. Returns a function that stops. */
+export function startSession(
+  services: DeviceServices,
+  onError: (error: unknown) => void,
+): () => void {
+  deviceServices = services;
+  configureHttpClient({
+    serverUrl: services.serverUrl,
+    onSessionExpired: () => void endSession({ hasExpired: true }),
+    onConnectionError: checkServerHealth,
+  });
+  const stopConnectivityMonitor = startConnectivityMonitor();
+  restoreSession().catch(onError);
+
+  return () => {
+    stopConnectivityMonitor();
+    stopAccount();
+    useSessionStore.setState(useSessionStore.getInitialState());
+  };
+}
+
+export async function signIn(tokenPair: TokenPair): Promise<void> {
+  const { user } = tokenPair;
+  stopAccount();
+  await saveCredentials(tokenPair);
+  stopAccountSync = await startAccountSync(user.id, deviceServices);
+  setCurrentUser(user);
+  useSessionStore.setState({ userId: user.id, hasExpired: false });
+}
+
+/** Removes everything of the account from the phone, unsent writes included. */
+export async function clearSession(): Promise<void> {
+  await Promise.allSettled(OUTBOXES.map((outbox) => outbox.discardAll()));
+  await endSession({ hasExpired: false });
+}
+
+export async function signOut(): Promise<void> {
+  await Promise.allSettled([revokeSession({ timeout: LOGOUT_TIMEOUT_MS })]);
+  await clearSession();
+}

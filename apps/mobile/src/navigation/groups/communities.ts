@@ -1,0 +1,7 @@
+import type { ScreenGroup } from '../screenDefinition';
+
+export type CommunitiesParamList = {
+  CommunityDetail: { communityId: string };
+};
+
+export const communitiesScreens: ScreenGroup<CommunitiesParamList> = {};

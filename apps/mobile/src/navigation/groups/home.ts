@@ -1,0 +1,7 @@
+import type { ScreenGroup } from '../screenDefinition';
+
+export type HomeParamList = {
+  Matches: undefined;
+};
+
+export const homeScreens: ScreenGroup<HomeParamList> = {};

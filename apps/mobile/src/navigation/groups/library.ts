@@ -1,0 +1,12 @@
+import type { Book, LibraryItemKind } from '@/api/generated';
+
+import type { ScreenGroup } from '../screenDefinition';
+
+export type LibraryParamList = {
+  AddBook:
+    | { kind?: LibraryItemKind; isbn?: string; title?: string; book?: Book; itemId?: string }
+    | undefined;
+  PhotoViewer: { urls: string[]; index: number };
+};
+
+export const libraryScreens: ScreenGroup<LibraryParamList> = {};

@@ -1,0 +1,7 @@
+import type { ScreenGroup } from '../screenDefinition';
+
+export type ProfileParamList = {
+  Profile: undefined;
+};
+
+export const profileScreens: ScreenGroup<ProfileParamList> = {};

@@ -1,0 +1,3 @@
+import type { ServerEventListeners } from '../serverEvents';
+
+export const chatListeners: ServerEventListeners = {};
