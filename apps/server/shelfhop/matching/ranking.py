@@ -1,0 +1,102 @@
+"""Orders candidates into one match for each other user."""
+
+import heapq
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from uuid import UUID
+
+from shelfhop.cities.geometry import Cell, compute_cell_size
+from shelfhop.matching.candidates import CandidateGroup, UserKey
+from shelfhop.matching.models import MatchKind
+
+# A Work's further matches are deferred until every other Work has had this many.
+MAX_MATCHES_PER_WORK = 3
+KIND_INDEXES = {kind: index for index, kind in enumerate(MatchKind)}
+
+# Kind index, squared distance, user.
+SortKey = tuple[int, int, UserKey]
+
+
+@dataclass(frozen=True, slots=True)
+class RankedMatch:
+    """The groups that hold one user; the first of each list has the book that the card shows."""
+
+    user_id: UUID
+    offer_groups: list[CandidateGroup]
+    want_groups: list[CandidateGroup]
+
+    @property
+    def kind(self) -> MatchKind:
+        if self.offer_groups and self.want_groups:
+            return MatchKind.MUTUAL
+        return (self.offer_groups or self.want_groups)[0].kind
+
+
+def collect_user_keys(groups: Iterable[CandidateGroup]) -> set[UserKey]:
+    return set().union(*(group.cells_by_user for group in groups))
+
+
+def find_mutual_user_keys(groups: list[CandidateGroup]) -> set[UserKey]:
+    offering_keys = collect_user_keys(group for group in groups if group.is_offer)
+    return offering_keys & collect_user_keys(group for group in groups if not group.is_offer)
+
+
+def find_undismissed_user_keys(groups: list[CandidateGroup]) -> set[UserKey]:
+    return collect_user_keys(group for group in groups if not group.is_dismissed)
+
+
+def get_display_priority(group: CandidateGroup) -> tuple[bool, bool, int, int, UUID]:
+    """A card shows a book that is new to the viewer, then a gift, then the rarest one."""
+    kind_index = KIND_INDEXES[group.kind]
+    user_count = len(group.cells_by_user)
+    return (not group.is_offer, group.is_dismissed, kind_index, user_count, group.book_id)
+
+
+def rank_matches(
+    groups: list[CandidateGroup], *, origin: Cell, start: int, stop: int
+) -> list[RankedMatch]:
+    """Return the matches from index `start` up to `stop`."""
+    groups = sorted(groups, key=get_display_priority)
+    capped_sort_keys = [
+        (index // MAX_MATCHES_PER_WORK, *sort_key)
+        for sort_keys in build_sort_keys_by_work(groups, origin=origin).values()
+        for index, sort_key in enumerate(heapq.nsmallest(stop, sort_keys))
+    ]
+    page_sort_keys = heapq.nsmallest(stop, capped_sort_keys)[start:]
+    return [build_ranked_match(user_key, groups) for *_, user_key in page_sort_keys]
+
+
+def build_sort_keys_by_work(
+    groups: list[CandidateGroup], *, origin: Cell
+) -> dict[UUID, list[SortKey]]:
+    """Assign each user to the Work of the first of `groups` that holds them."""
+    mutual_keys = find_mutual_user_keys(groups)
+    unassigned_keys = find_undismissed_user_keys(groups)
+    mutual_index = KIND_INDEXES[MatchKind.MUTUAL]
+    origin_lat, origin_lng = origin
+    cell_height, cell_width = compute_cell_size(origin)
+
+    sort_keys_by_work: dict[UUID, list[SortKey]] = defaultdict(list)
+    for group in groups:
+        one_way_index = KIND_INDEXES[group.kind]
+        sort_keys_by_work[group.own_item.work_id] += [
+            (
+                mutual_index if user_key in mutual_keys else one_way_index,
+                ((lat - origin_lat) * cell_height) ** 2 + ((lng - origin_lng) * cell_width) ** 2,
+                user_key,
+            )
+            for user_key, (lat, lng) in group.cells_by_user.items()
+            if user_key in unassigned_keys
+        ]
+        unassigned_keys.difference_update(group.cells_by_user)
+    return sort_keys_by_work
+
+
+def build_ranked_match(user_key: UserKey, groups: list[CandidateGroup]) -> RankedMatch:
+    user_groups = [group for group in groups if user_key in group.cells_by_user]
+    return RankedMatch(
+        user_id=UUID(user_key),
+        offer_groups=[group for group in user_groups if group.is_offer],
+        want_groups=[group for group in user_groups if not group.is_offer],
+    )

@@ -1,0 +1,135 @@
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db.models import Exists, OuterRef, Q, QuerySet
+
+from shelfhop.accounts.models import User
+from shelfhop.catalog.models import Book
+from shelfhop.library.models import LISTED, LibraryItem
+from shelfhop.library.selectors import build_same_book_filter
+from shelfhop.matching.candidates import (
+    COUNTERPART_KINDS,
+    MATCHABLE,
+    CandidateGroup,
+    filter_counterpart_items,
+    find_candidate_groups,
+)
+from shelfhop.matching.models import MatchKind
+from shelfhop.matching.ranking import RankedMatch, find_undismissed_user_keys, rank_matches
+
+
+@dataclass(frozen=True, slots=True)
+class Match:
+    user: User
+    kind: MatchKind
+    their_item: LibraryItem | None
+    their_book_count: int
+    my_item: LibraryItem | None
+    my_book_count: int
+
+    @property
+    def score(self) -> int:
+        return 2 if self.kind == MatchKind.MUTUAL else 1
+
+
+@dataclass(frozen=True, slots=True)
+class MatchPage:
+    matches: list[Match]
+    total_count: int
+
+
+def list_matches(*, user: User, start: int, stop: int) -> MatchPage:
+    groups = find_candidate_groups(user)
+    ranked_matches = rank_matches(groups, origin=user.cell, start=start, stop=stop)
+    return MatchPage(
+        matches=load_matches(ranked_matches) if ranked_matches else [],
+        total_count=len(find_undismissed_user_keys(groups)),
+    )
+
+
+def load_matches(ranked_matches: list[RankedMatch]) -> list[Match]:
+    users = User.objects.in_bulk([ranked.user_id for ranked in ranked_matches])
+    items = load_displayed_items(ranked_matches)
+    items_by_id = {item.id: item for item in items}
+    # Of several copies, the last one in the dict is the one that can be given away.
+    items_by_owner_and_book = {
+        (item.owner_id, item.book_id): item
+        for item in sorted(items, key=lambda item: item.mode != LibraryItem.Mode.EXCHANGE)
+    }
+
+    matches = []
+    for ranked in ranked_matches:
+        offers, wants = ranked.offer_groups, ranked.want_groups
+        try:
+            match = Match(
+                user=users[ranked.user_id],
+                kind=ranked.kind,
+                their_item=(
+                    items_by_owner_and_book[ranked.user_id, offers[0].book_id] if offers else None
+                ),
+                their_book_count=count_works(offers),
+                my_item=items_by_id[wants[0].own_item.id] if wants else None,
+                my_book_count=count_works(wants),
+            )
+        except KeyError:
+            # The item was reserved or removed after the candidates were read.
+            continue
+        matches.append(match)
+    return matches
+
+
+def load_displayed_items(ranked_matches: list[RankedMatch]) -> list[LibraryItem]:
+    with_offer = [ranked for ranked in ranked_matches if ranked.offer_groups]
+    is_their_item = Q(
+        owner_id__in=[ranked.user_id for ranked in with_offer],
+        book_id__in=[ranked.offer_groups[0].book_id for ranked in with_offer],
+    )
+    is_my_item = Q(
+        id__in=[
+            ranked.want_groups[0].own_item.id for ranked in ranked_matches if ranked.want_groups
+        ]
+    )
+    items = LibraryItem.objects.filter(LISTED, is_their_item | is_my_item)
+    return list(items.select_related("book"))
+
+
+def count_works(groups: list[CandidateGroup]) -> int:
+    return len({group.own_item.work_id for group in groups})
+
+
+def build_is_wanted_expression(*, user: User) -> Exists:
+    """Return an annotation for `LibraryItem` rows: whether `user` wants the row's book."""
+    wanted_items = LibraryItem.objects.filter(
+        Q(work=OuterRef("work")) | Q(isbn13=OuterRef("isbn13")),
+        owner=user,
+        kind=LibraryItem.Kind.WANTED,
+        status=LibraryItem.Status.AVAILABLE,
+    )
+    return Exists(wanted_items)
+
+
+def list_offers_wanted_by(*, owner: User, user: User) -> QuerySet[LibraryItem]:
+    """Return the available offers of `owner` that `user` wants."""
+    return LibraryItem.objects.filter(
+        MATCHABLE, build_is_wanted_expression(user=user), owner=owner, kind=LibraryItem.Kind.OFFERED
+    )
+
+
+def find_affected_user_ids(
+    *, owner: User, items: Collection[LibraryItem], city_id: int
+) -> set[UUID]:
+    """Return the other users in `city_id` who have, or had, a match with one of `items`."""
+    user_ids: set[UUID] = set()
+    for own_kind in COUNTERPART_KINDS:
+        own_items = [item for item in items if item.kind == own_kind]
+        if not own_items:
+            continue
+        same_books = Book.objects.filter(build_same_book_filter(own_items))
+        counterpart_items = filter_counterpart_items(owner, own_kind=own_kind, city_id=city_id)
+        user_ids.update(
+            counterpart_items.filter(book__in=same_books)
+            .values_list("owner_id", flat=True)
+            .distinct()
+        )
+    return user_ids

@@ -1,0 +1,119 @@
+import pytest
+
+from tests.catalog.factories import BookFactory
+from tests.search.factories import create_copies, create_listing
+from tests.search.requests import get_all_results, get_search_page, get_titles
+
+
+@pytest.fixture(autouse=True)
+def unrelated_listing():
+    return create_listing("Unrelated", "Nobody Else")
+
+
+@pytest.mark.parametrize(
+    ("text", "title", "author"),
+    [
+        ("garcia marq", "Cien años de soledad", "Gabriel García Márquez"),
+        ("CIEN ANOS", "Cien años de soledad", "Gabriel García Márquez"),
+        ("stanislaw lem", "Solaris", "Stanisław Lem"),
+        ("lem sol", "Solaris", "Stanisław Lem"),
+        ("小説", "傭兵と小説家", "南海遊"),
+        ("ВОЙН", "Война и мир", "Лев Толстой"),
+        ("채식", "채식주의자", "한강"),
+        ("We", "We", "Yevgeny Zamyatin"),
+        ("Heavens River", "Heaven\u2019s River", "Dennis E. Taylor"),
+        ("Heaven's", "Heaven\u2019s River", "Dennis E. Taylor"),
+        ("1984", "1984", "George Orwell"),
+    ],
+)
+def test_text_finds_the_book(api_client, text, title, author):
+    create_listing(title, author)
+
+    assert get_titles(api_client, text=text) == [title]
+
+
+@pytest.mark.parametrize("text", ["march", "middlemarch tolstoy"])
+def test_every_token_must_start_a_word(api_client, text):
+    create_listing("Middlemarch", "George Eliot")
+
+    assert get_titles(api_client, text=text) == []
+
+
+@pytest.mark.parametrize("text", ["978-3-7471-0274-9", "3-7471-0274-3", "9783747102749"])
+def test_isbn_finds_its_listings(api_client, text):
+    create_listing("Linux", book__isbn13="9783747102749")
+
+    assert get_titles(api_client, text=text) == ["Linux"]
+
+
+@pytest.mark.parametrize("text", ["%", "_", "\\", "'; --", "un%ed", "📚", "zq " * 100])
+def test_special_characters_are_plain_text(api_client, text):
+    assert get_titles(api_client, text=text) == []
+
+
+@pytest.mark.parametrize("text", ["a\x00b", "a" * 5000], ids=["nul", "long"])
+def test_unacceptable_text_is_a_field_error(api_client, text):
+    response = api_client.get("/search", {"text": text})
+
+    assert (response.status_code, list(response.json()["fields"])) == (400, ["text"])
+
+
+def test_blank_text_browses(api_client):
+    assert get_titles(api_client, text="  ") == ["Unrelated"]
+
+
+def test_exact_short_title_precedes_nearer_prefix_matches(api_client, user):
+    create_copies(create_listing("Italian Hours"), 24)
+    create_copies(create_listing("It", owner__cell_lat=user.cell_lat + 5), 21)
+
+    titles = [result["book"]["title"] for result in get_all_results(api_client, text="it")]
+
+    assert titles == ["It"] * 22 + ["Italian Hours"] * 25
+
+
+@pytest.mark.parametrize(
+    ("text", "title"),
+    [
+        ("midlemarch", "Middlemarch"),
+        ("middlemarrch", "Middlemarch"),
+        ("middlemerch", "Middlemarch"),
+        ("middelmarch", "Middlemarch"),
+        ("niddlemarch", "Middlemarch"),
+        ("midlemarch aus", "Middlemarch"),
+        ("teh hobbit", "The Hobbit"),
+        ("каренена", "Анна Каренина"),
+    ],
+)
+def test_one_typo_is_tolerated(api_client, text, title):
+    create_listing(title)
+
+    page = get_search_page(api_client, text=text)
+
+    assert [result["book"]["title"] for result in page["results"]] == [title]
+    assert page["is_corrected"]
+
+
+def test_two_typos_in_one_word_find_nothing(api_client):
+    create_listing("Middlemarch")
+
+    assert get_titles(api_client, text="midlemerch") == []
+
+
+def test_literal_match_suppresses_corrections(api_client):
+    create_listing("Dune")
+    create_listing("June")
+
+    assert get_titles(api_client, text="dune") == ["Dune"]
+
+
+def test_catalog_title_without_listings_is_not_corrected(api_client):
+    BookFactory(title="Dune")
+    create_listing("June")
+
+    assert get_titles(api_client, text="dune") == []
+
+
+def test_corrected_results_continue_on_later_pages(api_client):
+    create_copies(create_listing("Middlemarch"), 29)
+
+    assert len({result["id"] for result in get_all_results(api_client, text="midlemarch")}) == 30
