@@ -10,6 +10,7 @@ import { documentPicker, files, imagePicker } from './files';
 import { localNotifications } from './localNotifications';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { PreviewImage } from './PreviewImage';
+import { fakePushService } from './pushService';
 
 const location: LocationService = {
   async getApproximatePosition() {
@@ -43,6 +44,7 @@ export function createDevDeviceServices({
     files,
     secureStorage,
     localNotifications,
+    push: fakePushService,
     Image: PreviewImage,
     DateTimePicker: PreviewDateTimePicker,
     MapSurface,

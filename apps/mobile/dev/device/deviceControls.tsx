@@ -4,6 +4,7 @@ import { scanBarcode } from './camera';
 import { DevicePanel } from './DevicePanel';
 import { activityStore, settingsStore } from './deviceState';
 import { pressNotification } from './localNotifications';
+import { deliverPushMessage } from './pushService';
 
 const MIN_WINDOW_WIDTH_FOR_PANEL = 900;
 
@@ -12,6 +13,7 @@ const devDevice = {
   getActivity: activityStore.getState,
   scanBarcode,
   pressNotification,
+  deliverPushMessage,
 };
 
 declare global {
@@ -23,7 +25,9 @@ declare global {
 /** Exposes the simulated device to tests as `window.devDevice`, and to people as a panel. */
 export function installDeviceControls(): void {
   window.devDevice = devDevice;
-  if (window.innerWidth >= MIN_WINDOW_WIDTH_FOR_PANEL) {
+  // In a wide window the preview runs the app in a phone-sized iframe.
+  const { innerWidth, document } = window.top ?? window;
+  if (innerWidth >= MIN_WINDOW_WIDTH_FOR_PANEL) {
     createRoot(document.body.appendChild(document.createElement('div'))).render(<DevicePanel />);
   }
 }

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { PushService } from '@/push/pushService';
+
 import type { CameraService } from './camera';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { DocumentPickerService, FileService, ImagePickerService } from './files';
@@ -22,6 +24,7 @@ export interface DeviceServices {
   files: FileService;
   secureStorage: SecureStorage;
   localNotifications: LocalNotificationService;
+  push: PushService;
   Image: ComponentType<DeviceImageProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapSurface: ComponentType<MapSurfaceProps>;

@@ -48,6 +48,7 @@ export function createFakeDeviceServices(overrides: Partial<DeviceServices> = {}
       setBadgeCount: jest.fn().mockResolvedValue(undefined),
       onPress: jest.fn(() => jest.fn()),
     },
+    push: { register: jest.fn().mockResolvedValue(undefined), onMessage: jest.fn(() => jest.fn()) },
     Image: ({ uri, ...props }) => (
       <Image testID="device-image" source={{ uri }} {...(props as object)} />
     ),

@@ -7,7 +7,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
-import { colorSchemes } from '@/theme/colors';
+import { colorsByScheme } from '@/theme/colors';
 
 import type {
   LocalNotification,
@@ -70,7 +70,7 @@ async function displayNotification({
     android: {
       channelId: channel,
       smallIcon: 'ic_notification',
-      color: colorSchemes.light.accent,
+      color: colorsByScheme.light.accent,
       showTimestamp: true,
       pressAction: { id: 'default' },
     },

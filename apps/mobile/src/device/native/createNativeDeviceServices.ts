@@ -1,6 +1,8 @@
 import { Linking, Platform, Share, Vibration } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 
+import { socketPushService } from '@/push/socketPushService';
+
 import type { DeviceServices, VibrationPattern } from '../deviceServices';
 import { createTileGridSurface } from '../tileGrid/createTileGridSurface';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
@@ -46,6 +48,7 @@ export function createNativeDeviceServices({
     files,
     secureStorage,
     localNotifications,
+    push: socketPushService,
     Image: NativeImage,
     DateTimePicker: isIos ? IosDateTimePicker : AndroidDateTimePicker,
     // On Android, react-native-maps crashes or stays grey without a Google Maps key.

@@ -1,0 +1,17 @@
+import type { LibraryItemCondition } from '@/api/generated';
+import { ChipGroup } from '@/components/ChipGroup';
+import { Field } from '@/components/Field';
+import { CONDITION_DESCRIPTIONS, CONDITION_OPTIONS } from '@/features/books/labels';
+
+interface ConditionFieldProps {
+  value: LibraryItemCondition;
+  onChange: (condition: LibraryItemCondition) => void;
+}
+
+export function ConditionField({ value, onChange }: ConditionFieldProps) {
+  return (
+    <Field label="Condition" hint={CONDITION_DESCRIPTIONS[value]}>
+      <ChipGroup label="Condition" options={CONDITION_OPTIONS} value={value} onChange={onChange} />
+    </Field>
+  );
+}

@@ -1,0 +1,139 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { StatusBar, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { Sheet } from '@/components/Sheet';
+import { useDeviceServices } from '@/device/DeviceServicesContext';
+import { parseIsbn } from '@/features/books/isbn';
+import { useIsForeground } from '@/lib/useIsForeground';
+import { createStyles } from '@/theme/createStyles';
+import { spacing } from '@/theme/metrics';
+
+import { BatchSettingsSheet } from './BatchSettingsSheet';
+import { CameraNotice } from './CameraNotice';
+import { IsbnForm } from './IsbnForm';
+import { addScan, type ScanBatchStore } from './scanBatchStore';
+import { type ScanMode, ScannerHeader } from './ScannerHeader';
+import { ScanSheet } from './ScanSheet';
+import { ScanTray } from './ScanTray';
+import { useBarcodeFilter } from './useBarcodeFilter';
+import { useCameraAccess } from './useCameraAccess';
+import { useScanFeedback } from './useScanFeedback';
+import { useScanLookups } from './useScanLookups';
+import { Viewfinder } from './Viewfinder';
+
+// Keeps the form's button above the keyboard.
+const KEYBOARD_CLEARANCE = 110;
+
+type OpenSheet = { name: 'isbn' | 'settings' } | { name: 'scan'; isbn: string } | null;
+
+interface ScannerProps {
+  store: ScanBatchStore;
+  /** Null when scanning to search, which takes one book and has no modes. */
+  initialMode: ScanMode | null;
+  onSingleScan: (isbn: string) => void;
+}
+
+export function Scanner({ store, initialMode, onSingleScan }: ScannerProps) {
+  const styles = useStyles();
+  const { BarcodeView } = useDeviceServices().camera;
+  const { status, hasTorch, requestPermission } = useCameraAccess();
+  const { feedback, showFeedback } = useScanFeedback();
+  const isNewBarcode = useBarcodeFilter();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const [mode, setMode] = useState(initialMode);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isTrayExpanded, setIsTrayExpanded] = useState(false);
+  const [sheet, setSheet] = useState<OpenSheet>(null);
+  const isCameraCovered = mode === 'batch' && isTrayExpanded;
+
+  const closeSheet = () => setSheet(null);
+  const openScanSheet = useCallback((isbn: string) => setSheet({ name: 'scan', isbn }), []);
+
+  useScanLookups(store, () => mode === 'batch' && showFeedback('notFound'));
+
+  function submitIsbn(isbn: string) {
+    closeSheet();
+    if (mode === 'batch') {
+      showFeedback(addScan(store, isbn) ? 'accepted' : 'repeated');
+    } else {
+      onSingleScan(isbn);
+    }
+  }
+
+  function handleBarcode(value: string) {
+    if (!isNewBarcode(value)) {
+      return;
+    }
+    const isbn = parseIsbn(value);
+    if (isbn === null) {
+      showFeedback('notIsbn');
+    } else {
+      submitIsbn(isbn);
+    }
+  }
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      {status === 'granted' && (
+        <BarcodeView
+          isActive={isFocused && isForeground && sheet === null && !isCameraCovered}
+          isTorchOn={isTorchOn}
+          onBarcode={handleBarcode}
+          onError={() => showFeedback('cameraError')}
+        />
+      )}
+      <ScannerHeader
+        mode={mode}
+        onModeChange={setMode}
+        hasTorch={hasTorch}
+        isTorchOn={isTorchOn}
+        onTorchChange={setIsTorchOn}
+      />
+      {!isCameraCovered && (
+        <View style={styles.body}>
+          {status === 'granted' && (
+            <Viewfinder feedback={feedback} onTypeIsbn={() => setSheet({ name: 'isbn' })} />
+          )}
+          {status !== 'granted' && status !== 'loading' && (
+            <KeyboardAwareScrollView
+              bottomOffset={KEYBOARD_CLEARANCE}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.manualEntry}
+            >
+              <CameraNotice status={status} onRequestPermission={requestPermission} />
+              <IsbnForm onSubmit={submitIsbn} />
+            </KeyboardAwareScrollView>
+          )}
+        </View>
+      )}
+      {mode === 'batch' && (
+        <ScanTray
+          store={store}
+          isExpanded={isTrayExpanded}
+          onExpandedChange={setIsTrayExpanded}
+          onOpenSettings={() => setSheet({ name: 'settings' })}
+          onOpenScan={openScanSheet}
+        />
+      )}
+      <Sheet isOpen={sheet?.name === 'isbn'} onClose={closeSheet} title="Type the ISBN">
+        <IsbnForm autoFocus onSubmit={submitIsbn} />
+      </Sheet>
+      <BatchSettingsSheet store={store} isOpen={sheet?.name === 'settings'} onClose={closeSheet} />
+      <ScanSheet
+        store={store}
+        isbn={sheet?.name === 'scan' ? sheet.isbn : null}
+        onClose={closeSheet}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  body: { flex: 1, pointerEvents: 'box-none' },
+  manualEntry: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl },
+}));
