@@ -1,0 +1,48 @@
+from uuid import UUID
+
+from django.db.models import BooleanField, ExpressionWrapper, Q, QuerySet
+from django.db.models.functions import Coalesce
+
+from shelfhop.accounts.models import User
+from shelfhop.chat.models import Conversation
+from shelfhop.core.errors import NotFoundError
+from shelfhop.exchanges.models import OPEN_STATES, Exchange, Rating
+from shelfhop.library.models import LibraryItem
+
+IS_WAITING = Q(state=Exchange.State.PROPOSED) & (
+    Q(give_item__status=LibraryItem.Status.RESERVED)
+    | Q(return_item__status=LibraryItem.Status.RESERVED)
+)
+
+
+def select_details(exchanges: QuerySet[Exchange]) -> QuerySet[Exchange]:
+    """Add what `ExchangeSerializer` reads."""
+    # The condition is null for a gift, which has no return item.
+    is_waiting = Coalesce(ExpressionWrapper(IS_WAITING, BooleanField()), False)
+    return exchanges.select_related("give_book", "return_book").annotate(is_waiting=is_waiting)
+
+
+def get_exchange(*, user: User, exchange_id: UUID) -> Exchange:
+    return select_details(Exchange.objects.visible_to(user)).get(id=exchange_id)
+
+
+def list_exchanges(*, user: User, conversation_id: UUID) -> QuerySet[Exchange]:
+    conversation = Conversation.objects.visible_to(user).get(id=conversation_id)
+    return select_details(conversation.exchanges.order_by("-created_at", "-id"))
+
+
+def get_active_exchanges(*, user: User, conversation_ids: list[UUID]) -> dict[UUID, Exchange]:
+    """Map a conversation to its latest open exchange, or else to the latest one to rate."""
+    exchanges = Exchange.objects.filter_active(user).filter(conversation_id__in=conversation_ids)
+    by_rising_priority = sorted(
+        select_details(exchanges),
+        key=lambda exchange: (exchange.state in OPEN_STATES, exchange.updated_at),
+    )
+    return {exchange.conversation_id: exchange for exchange in by_rising_priority}
+
+
+def list_received_ratings(*, viewer: User, user_id: UUID) -> QuerySet[Rating]:
+    if not User.objects.visible_to(viewer).filter(id=user_id).exists():
+        raise NotFoundError
+    ratings = Rating.objects.visible_to(viewer).filter(ratee_id=user_id)
+    return ratings.select_related("rater").order_by("-created_at", "-id")

@@ -1,0 +1,142 @@
+from itertools import product
+
+import pytest
+
+from tests.exchanges.swap import STEPS_BY_STATE, Swap, build_meeting
+from tests.library.factories import WantedItemFactory
+
+ROLES = ("proposer", "receiver")
+ACTIONS = ("accept", "decline", "cancel", "meeting", "complete")
+
+# In meeting_set and completed_one, the proposer made the last change.
+TRANSITIONS = {
+    ("proposed", "receiver", "accept"): "accepted",
+    ("proposed", "receiver", "decline"): "declined",
+    ("proposed", "proposer", "cancel"): "cancelled",
+    **{("accepted", role, "meeting"): "meeting_set" for role in ROLES},
+    **{("accepted", role, "complete"): "completed_one" for role in ROLES},
+    **{("accepted", role, "cancel"): "cancelled" for role in ROLES},
+    ("meeting_set", "receiver", "meeting"): "meeting_set",
+    **{("meeting_set", role, "complete"): "completed_one" for role in ROLES},
+    **{("meeting_set", role, "cancel"): "cancelled" for role in ROLES},
+    ("completed_one", "receiver", "complete"): "completed",
+    **{("completed_one", role, "cancel"): "cancelled" for role in ROLES},
+}
+REPEATS = [
+    *product(["accepted", "meeting_set", "completed_one", "completed"], ["receiver"], ["accept"]),
+    ("declined", "receiver", "decline"),
+    *product(["cancelled"], ROLES, ["cancel"]),
+    ("meeting_set", "proposer", "meeting"),
+    ("completed_one", "proposer", "complete"),
+    *product(["completed"], ROLES, ["complete"]),
+]
+REFUSALS = [
+    case
+    for case in product(STEPS_BY_STATE, ROLES, ACTIONS)
+    if case not in TRANSITIONS and case not in REPEATS
+]
+
+
+@pytest.mark.parametrize(("state", "role", "action"), TRANSITIONS)
+def test_allowed_action_changes_state_and_writes_a_card(state, role, action):
+    swap = Swap(state)
+    card_count = len(swap.get_cards())
+    expected_state = TRANSITIONS[state, role, action]
+
+    response = swap.send_action(role, action)
+
+    assert response.json()["state"] == expected_state
+    [card] = swap.get_cards()[card_count:]
+    assert (card.sender, card.payload["state"]) == (getattr(swap, role), expected_state)
+
+
+@pytest.mark.parametrize(("state", "role", "action"), REPEATS)
+def test_repeated_action_changes_nothing(state, role, action):
+    swap = Swap(state)
+    details, cards = swap.get_details(role), swap.get_cards()
+
+    response = swap.send_action(role, action)
+
+    assert (response.json(), swap.get_cards()) == (details, cards)
+
+
+@pytest.mark.parametrize(("state", "role", "action"), REFUSALS)
+def test_other_action_is_refused(state, role, action):
+    swap = Swap(state)
+
+    response = swap.send_action(role, action)
+
+    assert (response.status_code, response.json()["code"]) == (409, "invalid_transition")
+    assert swap.get_exchange().state == state
+
+
+@pytest.mark.parametrize(
+    ("state", "expected_status"),
+    [
+        ("proposed", "available"),
+        ("declined", "available"),
+        ("accepted", "reserved"),
+        ("completed_one", "reserved"),
+        ("completed", "gone"),
+    ],
+)
+def test_item_status_follows_the_state(state, expected_status):
+    assert Swap(state).get_item_statuses() == [expected_status] * 2
+
+
+def test_cancelling_releases_the_items():
+    swap = Swap("meeting_set")
+
+    swap.send_action("receiver", "cancel")
+
+    assert swap.get_item_statuses() == ["available", "available"]
+    assert swap.get_outcome() == ("cancelled", "withdrawn")
+
+
+def test_completion_counts_once_for_both_users():
+    swap = Swap("completed")
+
+    swap.send_action("receiver", "complete")
+
+    assert [swap.clients[role].get("/me").json()["exchanges_done"] for role in ROLES] == [1, 1]
+
+
+def test_completion_removes_only_the_received_book_from_the_wanted_list():
+    swap = Swap("completed_one")
+    WantedItemFactory(owner=swap.receiver, book=swap.give_item.book)
+    other_wanted_item = WantedItemFactory(owner=swap.receiver)
+
+    swap.send_action("receiver", "complete")
+
+    assert list(swap.receiver.library_items.exclude(status="gone")) == [other_wanted_item]
+
+
+def test_transition_is_published_to_both_users(published_events):
+    swap = Swap("accepted")
+
+    for user in (swap.proposer, swap.receiver):
+        updates = published_events.get_payloads(user, "exchange:update")
+        assert [update["state"] for update in updates] == ["proposed", "accepted"]
+
+
+def test_transition_notifies_only_the_peer(published_events):
+    swap = Swap()
+
+    [notification] = published_events.get_payloads(swap.receiver, "notification:new")
+    assert notification["body"].startswith("Proposes a swap")
+    assert published_events.get_payloads(swap.proposer, "notification:new") == []
+
+
+def test_unrelated_user_gets_not_found(api_client):
+    swap = Swap("accepted")
+    path = f"/exchanges/{swap.id}"
+
+    responses = [
+        api_client.get(path),
+        api_client.get("/exchanges", {"conversation_id": swap.conversation.id}),
+        api_client.put(f"{path}/meeting", build_meeting()),
+        api_client.post("/ratings", {"exchange_id": swap.id, "stars": 1}),
+        *(api_client.post(f"{path}/{action}") for action in ACTIONS if action != "meeting"),
+    ]
+
+    assert {response.status_code for response in responses} == {404}
