@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 
@@ -40,6 +40,8 @@ type PaginatedListProps<Item> = ItemSource<Item> & {
   hasGutter?: boolean;
   endText?: string;
   offlineMessage?: string;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
 };
 
 function getItemId(item: unknown): string {
@@ -59,6 +61,7 @@ export function PaginatedList<Item>({
   hasGutter = true,
   endText = "That's all",
   offlineMessage,
+  scrollResetKey,
 }: PaginatedListProps<Item>) {
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(query.refetch);
@@ -69,6 +72,11 @@ export function PaginatedList<Item>({
   );
   const separators = hasGutter ? SEPARATORS : INSET_SEPARATORS;
 
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   const loadNextPage = () => {
     if (query.hasNextPage && !query.isFetching) {
       void query.fetchNextPage();
@@ -77,6 +85,7 @@ export function PaginatedList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={listItems}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={keyExtractor}
@@ -109,7 +118,7 @@ export function PaginatedList<Item>({
       refreshControl={refreshControl}
       maintainVisibleContentPosition={UNANCHORED_SCROLL_POSITION}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={{ paddingBottom, paddingHorizontal: hasGutter ? spacing.gutter : 0 }}
     />
   );

@@ -1,5 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { durations } from '@/theme/metrics';
 
@@ -13,6 +14,15 @@ export function Sheet(props: SheetPanelProps) {
   if (props.isOpen && !isMounted) {
     setIsMounted(true);
   }
+
+  // A keyboard would cover the opening sheet, and outlive the closing one.
+  useEffect(() => {
+    if (!props.isOpen) {
+      return undefined;
+    }
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [props.isOpen]);
 
   useEffect(() => {
     if (!isClosing) {

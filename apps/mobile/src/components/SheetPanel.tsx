@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -49,8 +49,6 @@ export function SheetPanel({ isOpen, onClose, ...contentProps }: SheetPanelProps
       sheetRef.current?.close();
     }
   }, [isOpen, dragCloseCount]);
-
-  useEffect(() => () => Keyboard.dismiss(), [isOpen]);
 
   const handleDragClose = () => {
     if (isOpen) {

@@ -1,0 +1,63 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { useIsPhoneSignInAvailable } from '@/api/hooks/auth';
+import { useSessionStore } from '@/auth/sessionStore';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Logo } from '@/components/Logo';
+import { Text } from '@/components/Text';
+import { useBottomBarOffset } from '@/components/useBottomClearance';
+import { CoverGrid } from '@/features/auth/CoverGrid';
+import { LinkPrompt } from '@/features/auth/LinkPrompt';
+import type { RootScreenProps } from '@/navigation/types';
+import { createStyles } from '@/theme/createStyles';
+import { COMPACT_WINDOW_WIDTH, spacing } from '@/theme/metrics';
+
+export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
+  const styles = useStyles();
+  const paddingBottom = useBottomBarOffset();
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const isPhoneSignInAvailable = useIsPhoneSignInAvailable();
+  const hasSessionExpired = useSessionStore((session) => session.hasExpired);
+
+  return (
+    <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.scrollContent}>
+      <CoverGrid />
+      <View style={[styles.content, { paddingBottom }]}>
+        <Logo hasWordmark />
+        <Text variant={isCompact ? 'heading' : 'display'} style={styles.headline}>
+          Your next book is a few streets away.
+        </Text>
+        <Text color="textSecondary" style={styles.description}>
+          Swap the books you've finished with readers near you. Free, with no ads.
+        </Text>
+        {hasSessionExpired && (
+          <Banner tone="info" title="You were signed out." message="Sign in to carry on." />
+        )}
+        <Button label="Create account" onPress={() => navigation.navigate('Registration')} />
+        {isPhoneSignInAvailable && (
+          <Button
+            label="Continue with phone"
+            icon={Smartphone}
+            variant="secondary"
+            onPress={() => navigation.navigate('PhoneSignIn')}
+          />
+        )}
+        <LinkPrompt
+          question="Have an account?"
+          label="Sign in"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  scrollContent: { flexGrow: 1 },
+  content: { gap: spacing.md, marginTop: -40, paddingHorizontal: spacing.xl },
+  headline: { marginTop: spacing.sm },
+  description: { marginBottom: spacing.md },
+}));

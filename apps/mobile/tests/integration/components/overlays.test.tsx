@@ -1,0 +1,103 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { ActionSheet } from '@/components/ActionSheet';
+import { Button } from '@/components/Button';
+import { requestConfirmation } from '@/components/confirmation';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { showToast } from '@/components/toast';
+import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
+import { getCurrentRoute, renderComponent, renderScreen } from '@tests/support/render';
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+function OpenActionSheet({ onEdit = () => {} }) {
+  const [isOpen, setIsOpen] = useState(true);
+  const actions = [{ label: 'Edit', onPress: onEdit }];
+  return (
+    <ActionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Emma" actions={actions} />
+  );
+}
+
+function DirtyForm() {
+  const { leaveScreen } = useUnsavedChangesGuard(true);
+  return <ScreenLayout variant="pushed" footer={<Button label="Save" onPress={leaveScreen} />} />;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('an action sheet runs the chosen action and closes', async () => {
+  const onEdit = jest.fn();
+  await renderComponent(<OpenActionSheet onEdit={onEdit} />);
+
+  await pressButton('Edit');
+
+  expect(onEdit).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Emma')).not.toBeOnTheScreen();
+});
+
+test("Android's back button closes the sheet and keeps the screen", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const backHandlers: (() => unknown)[] = [];
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, handler: any) => {
+    backHandlers.push(handler);
+    return { remove: () => {} };
+  });
+  await renderComponent(<OpenActionSheet />);
+  await screen.findByText('Emma');
+
+  await act(async () => backHandlers.findLast((handler) => handler()));
+
+  expect(screen.queryByText('Emma')).not.toBeOnTheScreen();
+  expect(getCurrentRoute()?.name).toBe('Screen');
+});
+
+test.each([
+  ['Delete', true],
+  ['Cancel', false],
+  ['Dismiss', false],
+])('pressing %s resolves a confirmation to %s', async (buttonName, expected) => {
+  const onResult = jest.fn();
+  await renderComponent(<></>);
+  act(() => void requestConfirmation({ title: 'Sure?', confirmLabel: 'Delete' }).then(onResult));
+
+  await pressButton(buttonName);
+
+  expect(onResult).toHaveBeenCalledWith(expected);
+});
+
+test("a toast's action runs and hides the toast", async () => {
+  const onPress = jest.fn();
+  await renderComponent(<></>);
+  act(() => showToast('Match hidden', { action: { label: 'Undo', onPress } }));
+
+  await pressButton('Undo');
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Match hidden')).not.toBeOnTheScreen();
+});
+
+describe('a form with unsaved changes', () => {
+  test.each([
+    ['Keep editing', 'Screen'],
+    ['Discard', 'Previous'],
+  ])('after Back and %s, the route is %s', async (buttonName, expectedRouteName) => {
+    await renderScreen(DirtyForm);
+
+    await pressButton('Back');
+    await pressButton(buttonName);
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe(expectedRouteName));
+  });
+
+  test('closes without a question after a save', async () => {
+    await renderScreen(DirtyForm);
+
+    await pressButton('Save');
+
+    expect(getCurrentRoute()?.name).toBe('Previous');
+  });
+});
