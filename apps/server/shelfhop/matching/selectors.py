@@ -85,11 +85,8 @@ def load_displayed_items(ranked_matches: list[RankedMatch]) -> list[LibraryItem]
         owner_id__in=[ranked.user_id for ranked in with_offer],
         book_id__in=[ranked.offer_groups[0].book_id for ranked in with_offer],
     )
-    is_my_item = Q(
-        id__in=[
-            ranked.want_groups[0].own_item.id for ranked in ranked_matches if ranked.want_groups
-        ]
-    )
+    with_want = [ranked for ranked in ranked_matches if ranked.want_groups]
+    is_my_item = Q(id__in=[ranked.want_groups[0].own_item.id for ranked in with_want])
     items = LibraryItem.objects.filter(LISTED, is_their_item | is_my_item)
     return list(items.select_related("book"))
 

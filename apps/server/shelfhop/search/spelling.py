@@ -1,6 +1,5 @@
 """Typo correction: the catalog's words within one edit of a token."""
 
-import unicodedata
 from functools import cache
 
 from shelfhop.catalog.models import SearchWord
@@ -55,6 +54,5 @@ def list_block_letters(block_index: int) -> list[str]:
     return [
         character
         for character in characters
-        if unicodedata.category(character).startswith("L")
-        and normalize_text(character) == character
+        if character.isalpha() and normalize_text(character) == character
     ]

@@ -68,11 +68,10 @@ class SearchMapView(ApiView):
     def get(self, request: Request) -> Response:
         parameters = self.validate_query(SearchCriteriaSerializer)
         criteria = build_search_criteria(user=self.user, **parameters)
+        counts = count_listings_by_cell(user=self.user, criteria=criteria)
         cells = [
             {"lat": convert_to_degrees(lat), "lng": convert_to_degrees(lng), "count": count}
-            for (lat, lng), count in count_listings_by_cell(
-                user=self.user, criteria=criteria
-            ).items()
+            for (lat, lng), count in counts.items()
         ]
         return self.build_response(SearchMapSerializer, {"cells": cells})
 

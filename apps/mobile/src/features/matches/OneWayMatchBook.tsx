@@ -1,0 +1,49 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { ItemSummary, UserSummary } from '@/api/generated';
+import { Badge } from '@/components/Badge';
+import { Text } from '@/components/Text';
+import { formatAuthors } from '@/features/books/bookText';
+import { CONDITION_LABELS } from '@/features/books/labels';
+import { COMPACT_WINDOW_WIDTH, coverWidths, spacing } from '@/theme/metrics';
+
+import { MatchCover } from './MatchCover';
+import { MoreBooksLink } from './MoreBooksLink';
+import { useForeignLanguageName } from './useForeignLanguageName';
+
+const COVER_WIDTH = 116;
+
+interface OneWayMatchBookProps {
+  label: string;
+  item: ItemSummary;
+  bookCount: number;
+  user: UserSummary;
+}
+
+export function OneWayMatchBook({ label, item, bookCount, user }: OneWayMatchBookProps) {
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const languageName = useForeignLanguageName(item.book);
+
+  return (
+    <View style={styles.row}>
+      <MatchCover item={item} width={isCompact ? coverWidths.rail : COVER_WIDTH} />
+      <View style={styles.details}>
+        <Text variant="label">{label}</Text>
+        <Text variant="subheading" numberOfLines={3}>
+          {item.book.title}
+        </Text>
+        <Text variant="caption" numberOfLines={2}>
+          {formatAuthors(item.book)}
+        </Text>
+        {languageName && <Text variant="caption">In {languageName}</Text>}
+        {item.condition && <Badge label={CONDITION_LABELS[item.condition]} />}
+        <MoreBooksLink user={user} bookCount={bookCount} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  details: { flex: 1, alignItems: 'flex-start', gap: 6 },
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { useMatches } from '@/api/hooks/matches';
+import { useCurrentUser } from '@/api/hooks/me';
+import { useNearbyCount } from '@/api/hooks/search';
+import { Banner } from '@/components/Banner';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { QueryStateView } from '@/components/QueryStateView';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { formatNearbyCount } from '@/features/home/formatNearbyCount';
+import { HomeActions } from '@/features/home/HomeActions';
+import { MatchRail } from '@/features/home/MatchRail';
+import { MatchRailSkeleton } from '@/features/home/MatchRailSkeleton';
+import { EmptyMatches } from '@/features/matches/EmptyMatches';
+import { getFirstName } from '@/lib/text';
+import { spacing } from '@/theme/metrics';
+
+export function HomeScreen() {
+  const navigation = useNavigation();
+  const me = useCurrentUser();
+  const matchesQuery = useMatches();
+  const nearbyCountQuery = useNearbyCount();
+  const nearbyCount = nearbyCountQuery.data;
+
+  const refresh = () => Promise.all([matchesQuery.refetch(), nearbyCountQuery.refetch()]);
+
+  return (
+    <ScreenLayout
+      eyebrow={nearbyCount?.count ? formatNearbyCount(nearbyCount) : 'Welcome'}
+      title={`Hello, ${getFirstName(me.display_name)}`}
+      actions={<HomeActions />}
+      isScrollable
+      onRefresh={refresh}
+    >
+      <OfflineBanner message="Books you add are sent later." />
+      {me.are_listings_paused && (
+        <Banner
+          tone="info"
+          message="Your listings are paused, so nobody sees the books you offer."
+          action={{ label: 'Settings', onPress: () => navigation.navigate('Profile') }}
+        />
+      )}
+      <QueryStateView
+        query={matchesQuery}
+        loadingView={<MatchRailSkeleton />}
+        offlineMessage="Your matches will show when you're connected again."
+      >
+        {({ pages: [page] }) =>
+          page?.results.length ? <MatchRail page={page} /> : <EmptyMatches />
+        }
+      </QueryStateView>
+      <View style={styles.fullBleed}></View>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullBleed: { marginTop: spacing.xs, marginHorizontal: -spacing.gutter },
+});

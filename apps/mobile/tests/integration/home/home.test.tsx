@@ -1,0 +1,162 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { MatchListScreen } from '@/screens/home/MatchListScreen';
+import { socketServer } from '@tests/fakes/socketServer';
+import { buildBook, buildItemSummary } from '@tests/fixtures/books';
+import { buildMatch, buildMatchPage } from '@tests/fixtures/discovery';
+import { setOnline } from '@tests/support/environment';
+import { renderScreen } from '@tests/support/render';
+import { mockApi, respondWithError } from '@tests/support/server';
+
+const EMPTY_TEXT = 'Add books you offer or want to see matches';
+
+function renderHome(...matches) {
+  mockApi('get', '/matches', buildMatchPage(matches));
+  return renderScreen(HomeScreen);
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('Home', () => {
+  test('offers to scan a shelf when there are no matches', async () => {
+    const { onNavigate } = await renderHome();
+
+    await pressButton('Scan your shelf');
+
+    expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
+    expect(onNavigate).toHaveBeenCalledWith('Scanner', { purpose: 'add', mode: 'batch' });
+  });
+
+  test.each([
+    [{ count: 214, is_capped: false }, '214 books near you'],
+    [{ count: 1000, is_capped: true }, '1,000+ books near you'],
+  ])('shows the nearby count %j', async (nearbyCount, expectedText) => {
+    mockApi('get', '/search/nearby-count', nearbyCount);
+
+    await renderHome();
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [buildMatch(), 'Propose swap'],
+    [buildMatch({ kind: 'gift', my_item: null }), 'Ask for it'],
+    [buildMatch({ kind: 'exchange_offer', my_item: null }), 'Propose swap'],
+    [buildMatch({ kind: 'wants_my_book', their_item: null }), 'Offer it'],
+  ])('match %# opens a chat with its items as the proposal', async (match, actionLabel) => {
+    const { onNavigate } = await renderHome(match);
+
+    await pressButton(actionLabel);
+
+    expect(onNavigate).toHaveBeenCalledWith('Chat', {
+      userId: match.user.id,
+      proposal: { myItemId: match.my_item?.id, theirItemId: match.their_item?.id },
+    });
+  });
+
+  test('links further matching books to the profile', async () => {
+    const match = buildMatch({ their_book_count: 3 });
+    const { onNavigate } = await renderHome(match);
+
+    await userEvent.press(await screen.findByText('+2 more'));
+
+    expect(onNavigate).toHaveBeenCalledWith('UserProfile', { userId: match.user.id });
+  });
+
+  test('names only a language that the viewer does not read', async () => {
+    await renderHome(
+      buildMatch({ their_item: buildItemSummary({ book: buildBook({ language: 'fi' }) }) }),
+    );
+
+    expect(await screen.findByText('In Finnish')).toBeOnTheScreen();
+    expect(screen.queryByText('In English')).toBeNull();
+  });
+
+  test('shows a new match after match:update', async () => {
+    await renderHome();
+    await screen.findByText(EMPTY_TEXT);
+    mockApi('get', '/matches', buildMatchPage([buildMatch()]));
+
+    await socketServer.emit('match:update', { updated_at: '2027-01-10T12:00:00Z' });
+
+    expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
+  });
+
+  test('shows cached matches on a warm start without a network', async () => {
+    const { restart } = await renderHome(buildMatch());
+    await screen.findByText('Ana Ruiz');
+
+    await setOnline(false);
+    await restart();
+
+    expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
+    expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+  });
+
+  test('loads matches after Retry', async () => {
+    mockApi('get', '/matches', respondWithError(400, 'malformed_request'));
+    await renderScreen(HomeScreen);
+    await screen.findByRole('button', { name: 'Retry' });
+    mockApi('get', '/matches', buildMatchPage([buildMatch()]));
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
+  });
+});
+
+describe('dismissal', () => {
+  async function dismissOnlyMatch() {
+    const match = buildMatch();
+    let matches = [match];
+    mockApi('get', '/matches', () => buildMatchPage(matches));
+    mockApi('put', `/matches/${match.user.id}/dismissal`, () => void (matches = []));
+    mockApi('delete', `/matches/${match.user.id}/dismissal`, () => void (matches = [match]));
+    await renderScreen(HomeScreen);
+    await pressButton('Dismiss match with Ana Ruiz');
+    await screen.findByText('Match dismissed');
+  }
+
+  test('removes the card', async () => {
+    await dismissOnlyMatch();
+
+    expect(screen.queryByText('Ana Ruiz')).toBeNull();
+  });
+
+  test('Undo restores the card', async () => {
+    await dismissOnlyMatch();
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
+  });
+
+  test('keeps the card and explains when offline', async () => {
+    await renderHome(buildMatch());
+    await screen.findByText('Ana Ruiz');
+    await setOnline(false);
+
+    await pressButton('Dismiss match with Ana Ruiz');
+
+    await waitFor(() => expect(screen.getAllByText(/You're offline/)).toHaveLength(2));
+    expect(screen.getByText('Ana Ruiz')).toBeOnTheScreen();
+  });
+});
+
+test('the match list shows a user once when two pages hold them', async () => {
+  const match = buildMatch();
+  const lastMatch = buildMatch({ user: { ...match.user, id: 'other', display_name: 'Tom Berg' } });
+  mockApi('get', '/matches', ({ query }) =>
+    query.has('cursor')
+      ? buildMatchPage([match, lastMatch])
+      : buildMatchPage([match], { next_cursor: 'next' }),
+  );
+
+  await renderScreen(MatchListScreen);
+
+  expect(await screen.findByText('Tom Berg')).toBeOnTheScreen();
+  expect(screen.getAllByText('Ana Ruiz')).toHaveLength(1);
+});
