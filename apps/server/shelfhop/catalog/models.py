@@ -1,0 +1,83 @@
+from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
+from django.db import models
+
+from shelfhop.core.models import UUIDModel
+
+MAX_TITLE_LENGTH = 300
+MAX_AUTHOR_LENGTH = 200
+MAX_AUTHOR_COUNT = 10
+MAX_WORD_LENGTH = 40
+
+
+class Genre(models.TextChoices):
+    FICTION = "fiction"
+    CLASSICS = "classics"
+    FANTASY = "fantasy"
+    SCIENCE_FICTION = "science_fiction"
+    MYSTERY = "mystery"
+    THRILLER = "thriller"
+    HORROR = "horror"
+    ROMANCE = "romance"
+    HISTORICAL_FICTION = "historical_fiction"
+    ADVENTURE = "adventure"
+    YOUNG_ADULT = "young_adult"
+    CHILDREN = "children"
+    COMICS = "comics"
+    POETRY = "poetry"
+    DRAMA = "drama"
+    BIOGRAPHY = "biography"
+    HISTORY = "history"
+    SCIENCE = "science"
+    PHILOSOPHY = "philosophy"
+    SELF_HELP = "self_help"
+    BUSINESS = "business"
+    ART = "art"
+    COOKING = "cooking"
+    TRAVEL = "travel"
+    NONFICTION = "nonfiction"
+
+
+class Work(UUIDModel):
+    """The editions that share a normalized title and first author."""
+
+    key = models.TextField()
+
+
+class Book(UUIDModel):
+    """One edition. Users never change it; their own details make a Book of source `user`."""
+
+    class Source(models.TextChoices):
+        PROVIDER = "provider"
+        USER = "user"
+
+    work = models.ForeignKey(Work, models.PROTECT, related_name="books")
+    source = models.CharField(max_length=8, choices=Source)
+    isbn13 = models.CharField(max_length=13, null=True)
+    title = models.CharField(max_length=MAX_TITLE_LENGTH)
+    authors = ArrayField(models.CharField(max_length=MAX_AUTHOR_LENGTH), default=list)
+    language = models.CharField(max_length=2, blank=True)
+    genres = ArrayField(models.CharField(max_length=20, choices=Genre), default=list)
+    cover_id = models.CharField(max_length=40, blank=True)
+    cover_key = models.CharField(max_length=64, blank=True)
+    normalized_title = models.TextField()
+    search_text = models.TextField()
+    enrichment_due_at = models.DateTimeField(null=True, help_text="Null when nothing is missing.")
+
+    class Meta:
+        indexes = (
+            GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="book_search_text"),
+            models.Index(fields=["normalized_title"], name="book_normalized_title"),
+            models.Index(fields=["isbn13"], name="book_isbn13"),
+            models.Index(
+                fields=["enrichment_due_at"],
+                condition=models.Q(enrichment_due_at__isnull=False),
+                name="book_enrichment_due",
+            ),
+        )
+
+
+class SearchWord(models.Model):
+    """Every word of every `Book.search_text`; search looks up typo corrections here."""
+
+    text = models.CharField(max_length=MAX_WORD_LENGTH, primary_key=True)

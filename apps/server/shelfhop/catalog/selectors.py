@@ -1,0 +1,39 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.db.models import Q
+from django.shortcuts import get_object_or_404
+
+from shelfhop.catalog.models import Book
+
+# Bounds the cost of a query such as "the", which matches most titles.
+MAX_CANDIDATE_COUNT = 200
+
+
+def get_book(book_id: UUID) -> Book:
+    return get_object_or_404(Book, id=book_id)
+
+
+def get_provider_books_by_isbn(isbn13s: Sequence[str]) -> dict[str | None, Book]:
+    books = Book.objects.filter(source=Book.Source.PROVIDER, isbn13__in=isbn13s)
+    return {book.isbn13: book for book in books}
+
+
+def search_provider_books(normalized_text: str, *, language: str) -> list[Book]:
+    """Match word prefixes. An equal title ranks first, then `language`, then a shorter title."""
+    provider_books = Book.objects.filter(source=Book.Source.PROVIDER)
+    prefix_filters = [Q(search_text__contains=f" {word}") for word in normalized_text.split()]
+    candidates = {
+        *provider_books.filter(normalized_title=normalized_text)[:MAX_CANDIDATE_COUNT],
+        *provider_books.filter(*prefix_filters)[:MAX_CANDIDATE_COUNT],
+    }
+    return sorted(
+        candidates,
+        key=lambda book: (
+            book.normalized_title != normalized_text,
+            book.language != language,
+            len(book.title),
+            not book.cover_key,
+            book.id,
+        ),
+    )

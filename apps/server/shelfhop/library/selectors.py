@@ -1,0 +1,65 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.db.models import Case, Count, OuterRef, Q, QuerySet, Subquery, When
+from django.db.models.functions import Coalesce
+from django.shortcuts import get_object_or_404
+
+from shelfhop.accounts.models import User
+from shelfhop.catalog.models import Book
+from shelfhop.library.models import NOT_GONE, LibraryItem
+
+
+def build_same_book_filter(items: Sequence[LibraryItem]) -> Q:
+    """Return the condition for Books or items that share a Work or an ISBN with any of `items`."""
+    work_ids = {item.work_id for item in items}
+    isbn13s = {item.isbn13 for item in items if item.isbn13}
+    return Q(work_id__in=work_ids) | Q(isbn13__in=isbn13s)
+
+
+def filter_own_items(owner: User) -> QuerySet[LibraryItem]:
+    return LibraryItem.objects.filter(NOT_GONE, owner=owner).select_related("book")
+
+
+def get_own_item(*, owner: User, item_id: UUID) -> LibraryItem:
+    item = get_object_or_404(filter_own_items(owner), id=item_id)
+    item.owner = owner
+    return item
+
+
+def list_own_items(*, owner: User, kind: str) -> QuerySet[LibraryItem]:
+    items = filter_own_items(owner).filter(kind=kind).order_by("-created_at", "-id")
+    # Only an offered item has a want count, and the subquery takes a millisecond to build.
+    return annotate_want_count(items, owner=owner) if kind == LibraryItem.Kind.OFFERED else items
+
+
+def count_own_items(owner: User) -> dict[str, int]:
+    counts = {kind: Count("kind", filter=Q(kind=kind)) for kind in LibraryItem.Kind.values}
+    return filter_own_items(owner).aggregate(**counts)
+
+
+def get_item_with_want_count(*, owner: User, item_id: UUID) -> LibraryItem:
+    """Also returns a gone item, which a replayed create request can name."""
+    items = LibraryItem.objects.filter(owner=owner).select_related("book")
+    return get_object_or_404(annotate_want_count(items, owner=owner), id=item_id)
+
+
+def annotate_want_count(items: QuerySet[LibraryItem], *, owner: User) -> QuerySet[LibraryItem]:
+    """Add `want_count`: how many other users in the owner's city want an offered item's book."""
+    same_books = Book.objects.filter(
+        Q(work_id=OuterRef(OuterRef("work_id"))) | Q(isbn13=OuterRef(OuterRef("isbn13")))
+    )
+    user_counts = (
+        LibraryItem.objects.shared_with(owner)
+        .filter(
+            city_id=owner.city_id,
+            kind=LibraryItem.Kind.WANTED,
+            status=LibraryItem.Status.AVAILABLE,
+            book__in=same_books.values("id"),
+        )
+        .values("kind")
+        .annotate(user_count=Count("owner_id", distinct=True))
+        .values("user_count")
+    )
+    offered_count = Case(When(kind=LibraryItem.Kind.OFFERED, then=Subquery(user_counts)))
+    return items.annotate(want_count=Coalesce(offered_count, 0))
