@@ -1,3 +1,5 @@
+import { libraryOutbox } from '@/features/library/libraryOutbox';
+
 import type { Outbox } from './Outbox';
 
 type RegisteredOutbox = Pick<
@@ -6,7 +8,7 @@ type RegisteredOutbox = Pick<
 >;
 
 /** Each area has its own queue, so that a slow photo upload does not delay a message. */
-export const OUTBOXES: RegisteredOutbox[] = [];
+export const OUTBOXES: RegisteredOutbox[] = [libraryOutbox];
 
 export function flushOutboxes(): void {
   OUTBOXES.forEach((outbox) => void outbox.flush());

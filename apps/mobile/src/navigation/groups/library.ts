@@ -1,4 +1,6 @@
 import type { Book, LibraryItemKind } from '@/api/generated';
+import { AddBookScreen } from '@/screens/library/AddBookScreen';
+import { PhotoViewerScreen } from '@/screens/library/PhotoViewerScreen';
 
 import type { ScreenGroup } from '../screenDefinition';
 
@@ -9,4 +11,7 @@ export type LibraryParamList = {
   PhotoViewer: { urls: string[]; index: number };
 };
 
-export const libraryScreens: ScreenGroup<LibraryParamList> = {};
+export const libraryScreens: ScreenGroup<LibraryParamList> = {
+  AddBook: { getComponent: () => AddBookScreen },
+  PhotoViewer: { getComponent: () => PhotoViewerScreen, options: { animation: 'fade' } },
+};

@@ -1,0 +1,61 @@
+import Plus from 'lucide-react-native/icons/plus';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+
+import type { LibraryItemKind } from '@/api/generated';
+import { IconButton } from '@/components/IconButton';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { KIND_OPTIONS } from '@/features/books/labels';
+import { LibraryList } from '@/features/library/list/LibraryList';
+import { useLibrary, useLibraryItems } from '@/features/library/useLibrary';
+import { formatCount } from '@/lib/text';
+import type { TabScreenProps } from '@/navigation/types';
+
+export function LibraryScreen({ navigation, route }: TabScreenProps<'Library'>) {
+  const kind = route.params?.kind ?? 'offered';
+  const allItems = useLibrary();
+  const { items, query } = useLibraryItems(kind);
+  const isLoaded = query.data !== undefined;
+
+  const countItems = (countedKind: LibraryItemKind) =>
+    allItems.filter((item) => item.kind === countedKind).length;
+
+  return (
+    <ScreenLayout
+      title="My Library"
+      eyebrow={isLoaded ? formatCount(allItems.length, 'book') : 'Your books'}
+      actions={
+        <>
+          <IconButton
+            icon={ScanBarcode}
+            label="Scan a book"
+            onPress={() => navigation.navigate('Scanner', { purpose: 'add', kind })}
+          />
+          <IconButton
+            icon={Plus}
+            label="Add book"
+            variant="accent"
+            onPress={() => navigation.navigate('AddBook', { kind })}
+          />
+        </>
+      }
+      toolbar={
+        <>
+          <OfflineBanner message="Changes you make are sent later." />
+          <SegmentedControl
+            label="Shelves"
+            options={KIND_OPTIONS.map((option) => ({
+              ...option,
+              count: isLoaded ? countItems(option.value) : undefined,
+            }))}
+            value={kind}
+            onChange={(selectedKind) => navigation.setParams({ kind: selectedKind })}
+          />
+        </>
+      }
+    >
+      <LibraryList key={kind} kind={kind} items={items} />
+    </ScreenLayout>
+  );
+}
