@@ -1,0 +1,109 @@
+from uuid import UUID
+
+from django.db import models
+from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.shortcuts import get_object_or_404
+
+from shelfhop.accounts.models import User
+from shelfhop.communities.errors import AdminRequiredError, MembershipRequiredError
+from shelfhop.communities.models import BoardPost, Community, Membership
+from shelfhop.core.expressions import build_count_subquery
+from shelfhop.library.models import LISTED, LibraryItem
+from shelfhop.search.text import SearchText
+
+MEMBER_PREVIEW_SIZE = 3
+
+
+class CommunityScope(models.TextChoices):
+    JOINED = "joined"
+    DISCOVER = "discover"
+    ALL = "all"
+
+
+def select_communities(user: User) -> QuerySet[Community]:
+    """Return the communities visible to `user`, with the values that depend on the viewer."""
+    memberships = Membership.objects.filter(community=OuterRef("id"))
+    blocked_members = memberships.filter_active().filter(user_id__in=user.blocked_user_ids)
+    join_requests = memberships.visible_to(user).filter(
+        state=Membership.State.PENDING, community__admin=user
+    )
+    return Community.objects.visible_to(user).annotate(
+        membership_state=Subquery(memberships.filter(user=user).values("state")),
+        visible_member_count=F("member_count") - build_count_subquery(blocked_members),
+        request_count=build_count_subquery(join_requests),
+    )
+
+
+def list_communities(*, user: User, scope: str, text: str) -> QuerySet[Community]:
+    own_ids = (
+        Membership.objects.filter(user=user)
+        .exclude(state=Membership.State.REMOVED)
+        .values("community")
+    )
+    communities = select_communities(user)
+    for token in SearchText.parse(text).tokens:
+        communities = communities.filter(search_text__contains=f" {token}")
+
+    if scope == CommunityScope.JOINED:
+        return communities.filter(id__in=own_ids).order_by("search_text", "id")
+    if scope == CommunityScope.DISCOVER:
+        communities = communities.filter(city_id=user.city_id).exclude(id__in=own_ids)
+    return communities.order_by("-member_count", "id")
+
+
+def get_community(*, user: User, community_id: UUID) -> Community:
+    return get_object_or_404(select_communities(user), id=community_id)
+
+
+def get_joined_community(*, user: User, community_id: UUID) -> Community:
+    try:
+        return Community.objects.get(
+            id=community_id, memberships__user=user, memberships__state=Membership.State.ACTIVE
+        )
+    except Community.DoesNotExist:
+        get_object_or_404(Community.objects.visible_to(user), id=community_id)
+        raise MembershipRequiredError from None
+
+
+def require_admin(*, user: User, community: Community) -> None:
+    if community.admin_id != user.id:
+        raise AdminRequiredError
+
+
+def list_members(*, user: User, community_id: UUID, state: str) -> QuerySet[Membership]:
+    """List the longest-standing first. Only the admin may list pending and removed users."""
+    community = get_joined_community(user=user, community_id=community_id)
+    if state != Membership.State.ACTIVE:
+        require_admin(user=user, community=community)
+    return select_members(user=user, community=community, state=state)
+
+
+def select_members(*, user: User, community: Community, state: str) -> QuerySet[Membership]:
+    return (
+        community.memberships.visible_to(user)
+        .filter(state=state)
+        .select_related("user")
+        .order_by("joined_at", "id")
+    )
+
+
+def list_preview_members(*, user: User, community: Community) -> list[User]:
+    memberships = select_members(user=user, community=community, state=Membership.State.ACTIVE)
+    return [membership.user for membership in memberships[:MEMBER_PREVIEW_SIZE]]
+
+
+def list_board_posts(*, user: User, community_id: UUID, kind: str | None) -> QuerySet[BoardPost]:
+    community = get_joined_community(user=user, community_id=community_id)
+    posts = BoardPost.objects.visible_to(user).filter(community=community)
+    if kind:
+        posts = posts.filter(kind=kind)
+    return posts.select_related("author", "book").order_by("-created_at", "-id")
+
+
+def list_community_listings(*, user: User, community_id: UUID, text: str) -> QuerySet[LibraryItem]:
+    community = get_joined_community(user=user, community_id=community_id)
+    member_ids = community.memberships.filter_active().values("user")
+    items = LibraryItem.objects.visible_to(user).filter(
+        LISTED, SearchText.parse(text).build_filter(), owner__in=member_ids
+    )
+    return items.select_related("book", "owner").order_by("-created_at", "-id")

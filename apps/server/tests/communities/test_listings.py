@@ -1,0 +1,42 @@
+import pytest
+
+from tests.communities.factories import BoardPostFactory, MembershipFactory
+from tests.library.factories import OfferedItemFactory, WantedItemFactory
+from tests.support.clients import get_result_ids
+
+
+def test_books_are_available_offers_of_active_members(api_client, community, community_url):
+    older_item, newer_item = OfferedItemFactory.create_batch(2, owner=community.admin)
+    OfferedItemFactory(owner=community.admin, status="reserved")
+    WantedItemFactory(owner=community.admin)
+    OfferedItemFactory(owner=MembershipFactory(community=community, state="pending").user)
+    paused_member = MembershipFactory(community=community, user__are_listings_paused=True).user
+    OfferedItemFactory(owner=paused_member)
+    OfferedItemFactory()
+
+    response = api_client.get(f"{community_url}/listings")
+
+    assert get_result_ids(response) == [str(newer_item.id), str(older_item.id)]
+
+
+def test_books_are_searchable_by_author(api_client, community, community_url):
+    expected = OfferedItemFactory(owner=community.admin, book__authors=["Gabriel García Márquez"])
+    OfferedItemFactory(owner=community.admin)
+
+    response = api_client.get(f"{community_url}/listings", {"text": "garcia marq"})
+
+    assert get_result_ids(response) == [str(expected.id)]
+
+
+@pytest.mark.parametrize("path", ["listings", "posts", "members"])
+def test_list_query_count_is_constant(
+    api_client, community, community_url, django_assert_num_queries, path
+):
+    for membership in MembershipFactory.create_batch(3, community=community):
+        item = OfferedItemFactory(owner=membership.user)
+        BoardPostFactory(community=community, author=membership.user, book=item.book)
+
+    with django_assert_num_queries(4):
+        response = api_client.get(f"{community_url}/{path}")
+
+    assert len(get_result_ids(response)) >= 3
