@@ -1,3 +1,6 @@
+import { BookThreadScreen } from '@/screens/threads/BookThreadScreen';
+import { ReadingNowScreen } from '@/screens/threads/ReadingNowScreen';
+
 import type { ScreenGroup } from '../screenDefinition';
 
 export type ThreadsParamList = {
@@ -5,4 +8,7 @@ export type ThreadsParamList = {
   ReadingNow: undefined;
 };
 
-export const threadsScreens: ScreenGroup<ThreadsParamList> = {};
+export const threadsScreens: ScreenGroup<ThreadsParamList> = {
+  BookThread: { getComponent: () => BookThreadScreen, path: 'books/:bookId/thread' },
+  ReadingNow: { getComponent: () => ReadingNowScreen, path: 'reading-now' },
+};

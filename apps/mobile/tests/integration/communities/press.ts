@@ -1,0 +1,5 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+export async function press(name: string | RegExp, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
