@@ -1,12 +1,20 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { useIsOnline } from '@/lib/useIsOnline';
+import { useConnectivity } from '@/state/connectivity';
 
 import { Banner } from './Banner';
 
+const NOTICES = {
+  offline: { icon: WifiOff, title: "You're offline." },
+  serverUnreachable: { icon: CloudOff, title: "Can't reach Shelfhop." },
+};
+
 export function OfflineBanner({ message }: { message: string }) {
-  if (useIsOnline()) {
+  const connectivity = useConnectivity();
+
+  if (connectivity === 'online') {
     return null;
   }
-  return <Banner tone="warning" icon={WifiOff} title="You're offline." message={message} />;
+  return <Banner tone="warning" {...NOTICES[connectivity]} message={message} />;
 }

@@ -10,6 +10,7 @@ import { NotificationSettingsScreen } from '@/screens/profile/NotificationSettin
 import { PasswordChangeScreen } from '@/screens/profile/PasswordChangeScreen';
 import { PrivacySettingsScreen } from '@/screens/profile/PrivacySettingsScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { ReceivedRatingsScreen } from '@/screens/profile/ReceivedRatingsScreen';
 
 import type { ScreenGroup } from '../screenDefinition';
 
@@ -33,7 +34,7 @@ export const profileScreens: ScreenGroup<ProfileParamList> = {
   Profile: { getComponent: () => ProfileScreen, path: 'profile' },
   EditProfile: { getComponent: () => EditProfileScreen },
   LocationSettings: { getComponent: () => LocationSettingsScreen },
-  ReceivedRatings: { getComponent: () => AboutScreen },
+  ReceivedRatings: { getComponent: () => ReceivedRatingsScreen },
   NotificationSettings: { getComponent: () => NotificationSettingsScreen },
   AppearanceSettings: { getComponent: () => AppearanceSettingsScreen },
   PrivacySettings: { getComponent: () => PrivacySettingsScreen },

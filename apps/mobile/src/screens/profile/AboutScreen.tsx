@@ -18,7 +18,7 @@ export function AboutScreen() {
       <View style={styles.introduction}>
         <Logo size={48} hasWordmark />
         <Text color="textSecondary" align="center">
-          Swap books with readers near you. Free, with no ads.
+          {'Swap books with readers near you.\nFree, with no ads.'}
         </Text>
         <Text variant="mono">{`Version ${version}`}</Text>
       </View>

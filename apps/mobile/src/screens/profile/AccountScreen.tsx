@@ -24,7 +24,20 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>) {
   const hasEmail = me.email !== null;
 
   return (
-    <ScreenLayout variant="pushed" title="Account" isScrollable>
+    <ScreenLayout
+      variant="pushed"
+      title="Account"
+      isScrollable
+      footer={
+        <Button
+          label="Sign out"
+          icon={LogOut}
+          variant="secondary"
+          isBusy={signOutMutation.isPending}
+          onPress={() => signOutMutation.mutate()}
+        />
+      }
+    >
       <ListGroup
         title="How you sign in"
         footnote={`On Shelfhop since ${formatMonth(me.created_at)}.`}
@@ -63,13 +76,6 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>) {
           onPress={() => navigation.navigate('AccountDeletion')}
         />
       </ListGroup>
-      <Button
-        label="Sign out"
-        icon={LogOut}
-        variant="secondary"
-        isBusy={signOutMutation.isPending}
-        onPress={() => signOutMutation.mutate()}
-      />
     </ScreenLayout>
   );
 }

@@ -15,8 +15,9 @@ import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { useLibraryItems } from '@/features/library/useLibrary';
 import { APPEARANCE_OPTIONS } from '@/features/profile/appearanceOptions';
-import { ProfileSummary } from '@/features/profile/ProfileSummary';
+import { UserOverview } from '@/features/users/UserOverview';
 import { formatNumber } from '@/lib/text';
 import type { RootScreenProps } from '@/navigation/types';
 import { useAppearanceStore } from '@/theme/appearanceStore';
@@ -24,6 +25,7 @@ import { useAppearanceStore } from '@/theme/appearanceStore';
 export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
   const me = useCurrentUser();
   const { refetch } = useMe();
+  const offered = useLibraryItems('offered');
   const preference = useAppearanceStore((state) => state.preference);
   const appearance = APPEARANCE_OPTIONS.find((option) => option.preference === preference);
   const openPrivacy = () => navigation.navigate('PrivacySettings');
@@ -42,7 +44,11 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
         />
       }
     >
-      <ProfileSummary me={me} />
+      <UserOverview
+        user={me}
+        languages={me.languages}
+        offeredCount={offered.query.data && offered.items.length}
+      />
       {me.are_listings_paused && (
         <Banner
           tone="warning"

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Me, UserSummary } from '@/api/generated';
+import { StatTile } from '@/components/StatTile';
+import { Text } from '@/components/Text';
+import { getLanguageName } from '@/features/books/languages';
+import { formatList, formatNumber } from '@/lib/text';
+import { spacing } from '@/theme/metrics';
+
+import { formatRating } from './formatting';
+import { UserAvatar } from './UserAvatar';
+
+interface UserOverviewProps {
+  user: Me | UserSummary;
+  languages: string[];
+  /** Undefined while it loads. */
+  offeredCount: number | undefined;
+  details?: string;
+}
+
+/** The top of a profile. Its two rows take their spacing from the parent's gap. */
+export function UserOverview({ user, languages, offeredCount, details }: UserOverviewProps) {
+  return (
+    <>
+      <View style={styles.identity}>
+        <UserAvatar user={user} size={72} isPressable={false} />
+        <View style={styles.names}>
+          <Text variant="heading">{user.display_name}</Text>
+          {details ? <Text variant="caption">{details}</Text> : null}
+          <Text variant="caption">{`Reads in ${formatList(languages.map(getLanguageName))}`}</Text>
+        </View>
+      </View>
+      <View style={styles.stats}>
+        <StatTile value={formatRating(user)} label="Rating" />
+        <StatTile value={formatNumber(user.exchanges_done)} label="Swaps" />
+        <StatTile
+          value={offeredCount === undefined ? '–' : formatNumber(offeredCount)}
+          label="Offered"
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  names: { flex: 1, gap: spacing.xs },
+  stats: { flexDirection: 'row', gap: spacing.sm },
+});
