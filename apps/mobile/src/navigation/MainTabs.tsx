@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useUnreadCount } from '@/api/hooks/conversations';
 import { ConversationListScreen } from '@/screens/chat/ConversationListScreen';
 import { CommunityListScreen } from '@/screens/communities/CommunityListScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -17,11 +18,17 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function MainTabs() {
+  const unreadCount = useUnreadCount();
+
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Library" getComponent={() => LibraryScreen} />
-      <Tab.Screen name="Chats" getComponent={() => ConversationListScreen} />
+      <Tab.Screen
+        name="Chats"
+        getComponent={() => ConversationListScreen}
+        options={{ tabBarBadge: unreadCount || undefined }}
+      />
       <Tab.Screen name="Communities" getComponent={() => CommunityListScreen} />
       <Tab.Screen name="Search" getComponent={() => SearchScreen} />
     </Tab.Navigator>

@@ -1,3 +1,4 @@
+import { messageOutbox } from '@/features/chat/messageOutbox';
 import { libraryOutbox } from '@/features/library/libraryOutbox';
 
 import type { Outbox } from './Outbox';
@@ -8,7 +9,7 @@ type RegisteredOutbox = Pick<
 >;
 
 /** Each area has its own queue, so that a slow photo upload does not delay a message. */
-export const OUTBOXES: RegisteredOutbox[] = [libraryOutbox];
+export const OUTBOXES: RegisteredOutbox[] = [libraryOutbox, messageOutbox];
 
 export function flushOutboxes(): void {
   OUTBOXES.forEach((outbox) => void outbox.flush());

@@ -7,7 +7,7 @@ from shelfhop.accounts.serializers.users import UserSummarySerializer
 from shelfhop.chat.serializers import MessageSerializer
 from shelfhop.core.fields import EnumField
 from shelfhop.exchanges.serializers import ExchangeSerializer
-from shelfhop.inbox.selectors import ConversationFilter, ConversationRow, ConversationStatus
+from shelfhop.inbox.selectors import ConversationFilter, ConversationStatus
 
 
 class PeerSerializer(UserSummarySerializer):
@@ -23,7 +23,7 @@ class PeerSerializer(UserSummarySerializer):
         return None if self.is_blocked(user) else super().get_distance_km(user)
 
 
-class ConversationSerializer(serializers.Serializer[ConversationRow]):
+class ConversationSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(source="participant.conversation_id")
     peer = PeerSerializer(source="participant.peer")
     status = EnumField(ConversationStatus)

@@ -1,10 +1,23 @@
+import type { ProposalDraft, ProposalPrefill } from '@/features/exchanges/proposals/proposalDraft';
+import { ChatScreen } from '@/screens/chat/ChatScreen';
+import { MeetingScreen } from '@/screens/chat/MeetingScreen';
+import { ProposalScreen } from '@/screens/chat/ProposalScreen';
+import { RateScreen } from '@/screens/chat/RateScreen';
+
 import type { ScreenGroup } from '../screenDefinition';
 
 export type ChatParamList = {
-  Chat:
-    | { conversationId: string }
-    | { userId: string; proposal?: { myItemId?: string; theirItemId?: string } };
+  Chat: { conversationId: string } | { userId: string; proposal?: ProposalPrefill };
+  Proposal: { conversationId: string; draft: ProposalDraft };
+  Meeting: { exchangeId: string };
   Rate: { exchangeId: string };
 };
 
-export const chatScreens: ScreenGroup<ChatParamList> = {};
+const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
+export const chatScreens: ScreenGroup<ChatParamList> = {
+  Chat: { getComponent: () => ChatScreen, path: 'chats/:conversationId' },
+  Proposal: { getComponent: () => ProposalScreen, options: FORM_OPTIONS },
+  Meeting: { getComponent: () => MeetingScreen, options: FORM_OPTIONS },
+  Rate: { getComponent: () => RateScreen, options: FORM_OPTIONS },
+};

@@ -1,0 +1,40 @@
+import type { Exchange } from '@/api/generated';
+import { Composer } from '@/components/Composer';
+import { ExchangeMenu } from '@/features/exchanges/ExchangeMenu';
+import { showStorageErrorToast } from '@/features/library/useSaveLibraryItem';
+import { generateUuid } from '@/lib/uuid';
+import { useNotificationPermissionPrompt } from '@/push/useNotificationPermissionPrompt';
+
+import { messageOutbox } from './messageOutbox';
+
+const MAX_MESSAGE_LENGTH = 2000;
+
+interface ChatComposerProps {
+  conversationId: string;
+  currentExchange?: Exchange;
+  onSent: () => void;
+}
+
+export function ChatComposer({ conversationId, currentExchange, onSent }: ChatComposerProps) {
+  const promptForNotifications = useNotificationPermissionPrompt();
+
+  async function sendMessage(body: string) {
+    try {
+      await messageOutbox.enqueue({ id: generateUuid(), conversation_id: conversationId, body });
+    } catch (error) {
+      showStorageErrorToast();
+      throw error;
+    }
+    onSent();
+    promptForNotifications('messages');
+  }
+
+  return (
+    <Composer
+      placeholder="Message"
+      maxLength={MAX_MESSAGE_LENGTH}
+      onSend={sendMessage}
+      leading={<ExchangeMenu conversationId={conversationId} exchange={currentExchange} />}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { Exchange, ExchangeState } from '@/api/generated';
+import { Badge } from '@/components/Badge';
+import { StepProgress } from '@/components/StepProgress';
+
+const STEPS = ['Proposed', 'Accepted', 'Meeting', 'Done'];
+
+const STEP_INDEXES: Record<Exclude<ExchangeState, 'declined' | 'cancelled'>, number> = {
+  proposed: 0,
+  accepted: 1,
+  meeting_set: 2,
+  completed_one: 2,
+  completed: 3,
+};
+
+export function ExchangeProgress({ exchange: { state } }: { exchange: Exchange }) {
+  if (state === 'declined' || state === 'cancelled') {
+    return <Badge label={state === 'declined' ? 'Declined' : 'Cancelled'} />;
+  }
+  return <StepProgress steps={STEPS} currentIndex={STEP_INDEXES[state]} />;
+}

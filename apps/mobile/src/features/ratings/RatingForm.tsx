@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { applyServerErrors } from '@/api/formErrors';
+import type { Exchange } from '@/api/generated';
+import { useConversation } from '@/api/hooks/conversations';
+import { useCreateRating } from '@/api/hooks/ratings';
+import { useCurrentUserId } from '@/auth/sessionStore';
+import { CoverFan } from '@/components/CoverFan';
+import { FormFooter } from '@/components/FormFooter';
+import { FormTextField } from '@/components/FormTextField';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { StarInput } from '@/components/StarInput';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/toast';
+import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
+import { getCoverSource } from '@/features/books/bookText';
+import { getPeerName } from '@/features/chat/chatText';
+import { listExchangeItems } from '@/features/exchanges/exchangeRules';
+import { getExchangeNoun } from '@/features/exchanges/exchangeText';
+import { countCharacters } from '@/lib/text';
+import { spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeProvider';
+
+const MAX_COMMENT_LENGTH = 300;
+const STAR_DESCRIPTIONS = ['Tap a star', 'Bad', 'Not great', 'Fine', 'Very good', 'Excellent'];
+
+const ratingSchema = z.object({
+  stars: z.number().min(1, 'Choose from 1 to 5 stars.'),
+  comment: z
+    .string()
+    .refine(
+      (comment) => countCharacters(comment) <= MAX_COMMENT_LENGTH,
+      `Use at most ${MAX_COMMENT_LENGTH} characters.`,
+    ),
+});
+
+export function RatingForm({ exchange }: { exchange: Exchange }) {
+  const { colors } = useTheme();
+  const books = listExchangeItems(exchange, useCurrentUserId()).map(({ book }) => book);
+  const peer = useConversation(exchange.conversation_id).data?.peer;
+  const ratingMutation = useCreateRating(exchange);
+  const form = useForm({
+    resolver: zodResolver(ratingSchema),
+    defaultValues: { stars: 0, comment: '' },
+  });
+  const { dirtyFields, errors, isSubmitting } = form.formState;
+  const { leaveScreen } = useUnsavedChangesGuard(dirtyFields.comment === true);
+
+  const sendRating = form.handleSubmit(async (rating) => {
+    try {
+      await ratingMutation.mutateAsync(rating);
+    } catch (error) {
+      applyServerErrors(error, form);
+      return;
+    }
+    showToast('Rating sent');
+    leaveScreen();
+  });
+
+  return (
+    <ScreenLayout
+      variant="modal"
+      isScrollable
+      backdropColor={colors.accentBackdrop}
+      footer={
+        <FormFooter
+          submitLabel="Send rating"
+          submit={() => void sendRating()}
+          isSubmitting={isSubmitting}
+          formError={errors.root?.server?.message}
+        />
+      }
+    >
+      <CoverFan covers={books.map(getCoverSource).reverse()} width={110} />
+      <View style={styles.section}>
+        <Text variant="label" color="successText">
+          {getExchangeNoun(exchange)} completed
+        </Text>
+        <Text variant="title" align="center">
+          {peer ? `How did it go\nwith ${getPeerName(peer)}?` : 'How did it go?'}
+        </Text>
+      </View>
+      <Controller
+        control={form.control}
+        name="stars"
+        render={({ field, fieldState: { error } }) => (
+          <View style={styles.section}>
+            <StarInput value={field.value} onChange={field.onChange} />
+            <Text variant="rowTitle" color={error && 'dangerText'} aria-live="polite">
+              {error?.message ?? STAR_DESCRIPTIONS[field.value]}
+            </Text>
+          </View>
+        )}
+      />
+      <FormTextField
+        control={form.control}
+        name="comment"
+        label="Comment"
+        isLabelHidden
+        multiline
+        placeholder="Add a comment for other readers (optional)"
+        maxCount={MAX_COMMENT_LENGTH}
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { alignItems: 'center', gap: spacing.sm },
+});
