@@ -21,6 +21,9 @@ Object.assign(process.env, {
 runManagementCommand('prepare_database', '--reset');
 
 await runProcesses([
-  defineServerProcess('api', `uvicorn config.asgi:application --port ${API_PORT} --no-access-log`),
+  defineServerProcess(
+    'api',
+    `uvicorn config.asgi:application --port ${API_PORT} --log-level warning`,
+  ),
   defineServerProcess('worker', 'celery --quiet --app config worker --pool solo'),
 ]);

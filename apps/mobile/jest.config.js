@@ -13,7 +13,7 @@ const UNTRANSPILED_PACKAGES = [
   'until-async',
 ];
 
-module.exports = {
+const project = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/tests/{unit,integration}/**/*.test.{ts,tsx}'],
   resolver: '<rootDir>/tests/support/resolver.js',
@@ -25,6 +25,18 @@ module.exports = {
     '<rootDir>/tests/support/libraryMocks.ts',
   ],
   clearMocks: true,
+};
+
+module.exports = {
+  projects: [
+    { ...project, displayName: 'ios' },
+    {
+      ...project,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/tests/integration/productionEntry/*.test.tsx'],
+    },
+  ],
   // React Native loads its modules lazily, so a file's first test includes their compilation.
   testTimeout: 120_000,
 };

@@ -1,5 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 
+import { formatCount } from '@/lib/text';
+
 import { getErrorResponse, isConnectionError, isTimeoutError } from './errors';
 import { accountsErrorTexts } from './errorTexts/accounts';
 import { chatErrorTexts } from './errorTexts/chat';
@@ -33,6 +35,16 @@ function getConnectionErrorText(error: unknown): string {
     : "Can't reach Shelfhop right now. Try again in a moment.";
 }
 
+function formatDelay(seconds: number): string {
+  if (seconds < 60) {
+    return formatCount(Math.max(seconds, 1), 'second');
+  }
+  const minutes = Math.ceil(seconds / 60);
+  return minutes < 60
+    ? formatCount(minutes, 'minute')
+    : formatCount(Math.ceil(minutes / 60), 'hour');
+}
+
 /** Returns text for users. The server's `message` is for programmers; its `fields` are for users. */
 export function getErrorText(error: unknown): string {
   if (isConnectionError(error)) {
@@ -41,6 +53,9 @@ export function getErrorText(error: unknown): string {
   const response = getErrorResponse(error);
   if (response === undefined) {
     return FALLBACK_TEXT;
+  }
+  if (response.retry_after_seconds !== undefined) {
+    return `Too many tries. Try again in ${formatDelay(response.retry_after_seconds)}.`;
   }
   const [firstFieldText] = Object.values(response.fields ?? {}).flat();
   return firstFieldText ?? ERROR_TEXTS[response.code] ?? FALLBACK_TEXT;

@@ -19,5 +19,5 @@ export const queryClient = new QueryClient({
 
 /** Refetches what is on screen, and everything else when it is next shown. */
 export function refetchServerData(): void {
-  void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  void queryClient.invalidateQueries();
 }

@@ -9,22 +9,29 @@ import { checkServerHealth, startConnectivityMonitor } from '@/state/connectivit
 
 import { startAccountSync } from './accountSync';
 import { clearCredentials, loadCredentials, saveCredentials } from './credentials';
-import { getCurrentUserId, useSessionStore } from './sessionStore';
+import { useSessionStore } from './sessionStore';
 
 // Sign-out must also work with no connection, and without a long wait.
 const LOGOUT_TIMEOUT_MS = 3_000;
 
 let deviceServices: DeviceServices;
 let stopAccountSync: (() => void) | undefined;
+// Outlives the session, because a sign-out's own request can find that the session has expired.
+let lastUserId: string | null = null;
+
+async function startAccount(userId: string): Promise<void> {
+  lastUserId = userId;
+  stopAccountSync = await startAccountSync(userId, deviceServices);
+}
 
 function stopAccount(): void {
   stopAccountSync?.();
   stopAccountSync = undefined;
 }
 
-/** Removes the credentials and all stored data but the outboxes, which only this account can send. */
+/** After an expiry the stored outboxes remain, and are sent if the same account signs in again. */
 async function endSession({ hasExpired }: { hasExpired: boolean }): Promise<void> {
-  const userId = getCurrentUserId();
+  const userId = lastUserId;
   useSessionStore.setState({ userId: null, hasExpired });
   stopAccount();
   await clearCredentials();
@@ -36,7 +43,7 @@ async function endSession({ hasExpired }: { hasExpired: boolean }): Promise<void
 async function restoreSession(): Promise<void> {
   const credentials = await loadCredentials(deviceServices.secureStorage);
   if (credentials) {
-    stopAccountSync = await startAccountSync(credentials.userId, deviceServices);
+    await startAccount(credentials.userId);
   }
   useSessionStore.setState({ isRestored: true, userId: credentials?.userId ?? null });
   await removeOtherFormatVersions();
@@ -67,7 +74,7 @@ export async function signIn(tokenPair: TokenPair): Promise<void> {
   const { user } = tokenPair;
   stopAccount();
   await saveCredentials(tokenPair);
-  stopAccountSync = await startAccountSync(user.id, deviceServices);
+  await startAccount(user.id);
   setCurrentUser(user);
   useSessionStore.setState({ userId: user.id, hasExpired: false });
 }

@@ -1,6 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
 
+import { DEEP_LINK_PREFIX } from './deepLink';
 import { signedInScreens } from './signedInScreens';
 import type { RootStackParamList } from './types';
 
@@ -45,7 +46,7 @@ export function createDeepLinks(): DeepLinks {
 
   return {
     options: {
-      prefixes: ['shelfhop://'],
+      prefixes: [DEEP_LINK_PREFIX],
       config: buildLinkingConfig(),
       getInitialURL() {
         const url = heldUrl;

@@ -70,6 +70,7 @@ beforeEach(() => {
 afterEach(async () => {
   await cleanupAsync();
   jest.useRealTimers();
+  queryClient.clear();
   isOnline = true;
   setNetworkUp(true);
   socketServer.reset();

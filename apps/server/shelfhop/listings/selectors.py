@@ -5,14 +5,19 @@ from django.db.models import Count, Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from shelfhop.accounts.models import User
-from shelfhop.library.models import LibraryItem
+from shelfhop.library.models import NOT_GONE, LibraryItem
+from shelfhop.matching.selectors import list_offers_wanted_by
+from shelfhop.threads.selectors import count_reading_users
 
 OTHER_OFFER_LIMIT = 8
+WANTED_OFFER_LIMIT = 3
 
 
 @dataclass(frozen=True)
 class ListingDetail:
     item: LibraryItem
+    reading_count: int
+    offers_wanted_by_owner: list[LibraryItem]
     other_offers: list[LibraryItem]
 
 
@@ -28,11 +33,7 @@ def get_visible_user(*, viewer: User, user_id: UUID) -> User:
 
 
 def filter_current_items(*, viewer: User, owner: User) -> QuerySet[LibraryItem]:
-    return (
-        LibraryItem.objects.visible_to(viewer)
-        .filter(owner=owner)
-        .exclude(status=LibraryItem.Status.GONE)
-    )
+    return LibraryItem.objects.visible_to(viewer).filter(NOT_GONE, owner=owner)
 
 
 def list_user_items(*, viewer: User, owner: User, kind: str) -> QuerySet[LibraryItem]:
@@ -53,11 +54,19 @@ def get_user_profile(*, viewer: User, user_id: UUID) -> UserProfile:
     return UserProfile(user=user, **item_counts)
 
 
+def find_offers_wanted_by(*, viewer: User, user: User) -> list[LibraryItem]:
+    if user == viewer:
+        return []
+    offers = list_offers_wanted_by(owner=viewer, user=user).select_related("book")
+    return list(offers.order_by("-created_at", "-id")[:WANTED_OFFER_LIMIT])
+
+
 def get_listing_detail(*, viewer: User, item_id: UUID) -> ListingDetail:
     """Reserved and gone items are included, so that an old link explains what happened."""
     item = get_object_or_404(
         LibraryItem.objects.visible_to(viewer).select_related("book", "owner"),
         id=item_id,
+        owner__is_active=True,
         kind=LibraryItem.Kind.OFFERED,
     )
     other_offers = (
@@ -65,4 +74,9 @@ def get_listing_detail(*, viewer: User, item_id: UUID) -> ListingDetail:
         .filter(status=LibraryItem.Status.AVAILABLE)
         .exclude(id=item.id)
     )
-    return ListingDetail(item=item, other_offers=list(other_offers[:OTHER_OFFER_LIMIT]))
+    return ListingDetail(
+        item=item,
+        reading_count=count_reading_users(user=viewer, work_id=item.work_id),
+        offers_wanted_by_owner=find_offers_wanted_by(viewer=viewer, user=item.owner),
+        other_offers=list(other_offers[:OTHER_OFFER_LIMIT]),
+    )

@@ -6,7 +6,11 @@ from rest_framework import serializers
 from shelfhop.accounts.serializers.users import UserSummarySerializer
 from shelfhop.core.fields import EnumField
 from shelfhop.core.languages import Language
-from shelfhop.library.serializers import ItemSummarySerializer, ListingSerializer
+from shelfhop.library.serializers import (
+    ItemPhotoSerializer,
+    ItemSummarySerializer,
+    ListingSerializer,
+)
 from shelfhop.listings.selectors import ListingDetail, UserProfile
 
 
@@ -31,4 +35,7 @@ class ListingDetailSerializer(serializers.Serializer[ListingDetail]):
     listing = ListingSerializer(source="item")
     note = serializers.CharField(source="item.note")
     created_at = serializers.DateTimeField(source="item.created_at")
-    other_offers = ItemSummarySerializer(many=True)
+    photos = ItemPhotoSerializer(source="item.photos", many=True)
+    reading_count = serializers.IntegerField(help_text="Other users in the viewer's city.")
+    offers_wanted_by_owner = ItemSummarySerializer(many=True, help_text="The viewer's offers.")
+    other_offers = ItemSummarySerializer(many=True, help_text="The owner's newest offers.")

@@ -1,3 +1,6 @@
+import { ListingDetailScreen } from '@/screens/listings/ListingDetailScreen';
+import { UserProfileScreen } from '@/screens/listings/UserProfileScreen';
+
 import type { ScreenGroup } from '../screenDefinition';
 
 export type ListingsParamList = {
@@ -5,4 +8,7 @@ export type ListingsParamList = {
   UserProfile: { userId: string };
 };
 
-export const listingsScreens: ScreenGroup<ListingsParamList> = {};
+export const listingsScreens: ScreenGroup<ListingsParamList> = {
+  ListingDetail: { getComponent: () => ListingDetailScreen, path: 'listings/:itemId' },
+  UserProfile: { getComponent: () => UserProfileScreen, path: 'users/:userId' },
+};

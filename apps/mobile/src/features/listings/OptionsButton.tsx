@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+
+import type { UserSummary } from '@/api/generated';
+import { ActionSheet } from '@/components/ActionSheet';
+import { IconButton } from '@/components/IconButton';
+import { useDeviceServices } from '@/device/DeviceServicesContext';
+import { useSafetyActions } from '@/features/moderation/useSafetyActions';
+
+interface OptionsButtonProps {
+  targetType: 'listing' | 'user';
+  targetId: string;
+  user: UserSummary;
+  title: string;
+  shareMessage: string;
+}
+
+/** The header's menu of a listing or a profile: Share, Report and Block. */
+export function OptionsButton({ title, shareMessage, ...target }: OptionsButtonProps) {
+  const navigation = useNavigation();
+  const { shareText } = useDeviceServices();
+  const [isOpen, setIsOpen] = useState(false);
+  // Screens lower in the stack may show the blocked user too.
+  const returnToTabs = () => navigation.navigate('Tabs', undefined, { pop: true });
+  const safetyActions = useSafetyActions({ ...target, onBlocked: returnToTabs });
+  const shareAction = { label: 'Share', icon: Share, onPress: () => void shareText(shareMessage) };
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label="More options" onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={title}
+        actions={[shareAction, ...safetyActions]}
+      />
+    </>
+  );
+}
