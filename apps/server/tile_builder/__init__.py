@@ -1,0 +1,1 @@
+"""Renders the bundled map tiles of one city from OpenStreetMap data."""
