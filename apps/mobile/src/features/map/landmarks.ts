@@ -1,0 +1,68 @@
+import type { MapCamera, MapSize } from '@/device/mapSurface';
+import { getCityTable } from '@/features/cities/cityTable';
+import type { Coordinates } from '@/lib/geo';
+import {
+  containsPosition,
+  getVisibleBounds,
+  getWorldSize,
+  projectDistance,
+  projectPosition,
+} from '@/lib/mercator';
+
+import { findTilePackAt } from './tilePacks';
+
+export interface PlaceName {
+  name: string;
+  position: Coordinates;
+}
+
+const MAX_PLACE_NAME_COUNT = 24;
+const PLACE_NAME_SPACING = { x: 120, y: 44 };
+const RING_RADII_KM = [0.5, 1, 2, 3, 5, 10, 15, 25, 50, 100];
+const MIN_RING_SPACING_POINTS = 44;
+
+/** Returns the most populous visible places that no tile pack labels and that do not overlap. */
+export function findPlaceNames(camera: MapCamera, size: MapSize): PlaceName[] {
+  const bounds = getVisibleBounds(camera, size);
+  const northWestPack = findTilePackAt({ lat: bounds.north, lng: bounds.west });
+  if (northWestPack && northWestPack === findTilePackAt({ lat: bounds.south, lng: bounds.east })) {
+    return [];
+  }
+
+  const table = getCityTable();
+  const places: PlaceName[] = [];
+  for (const rowIndex of table.findRowsBetweenLatitudes(bounds.south, bounds.north)) {
+    const position = table.getPosition(rowIndex);
+    if (
+      places.length < MAX_PLACE_NAME_COUNT &&
+      containsPosition(bounds, position) &&
+      !findTilePackAt(position) &&
+      !places.some((place) => areLabelsOverlapping(place.position, position, camera.zoom))
+    ) {
+      places.push({ name: table.getName(rowIndex), position });
+    }
+  }
+  return places;
+}
+
+function areLabelsOverlapping(first: Coordinates, second: Coordinates, zoom: number): boolean {
+  const firstPoint = projectPosition(first);
+  const secondPoint = projectPosition(second);
+  const worldSize = getWorldSize(zoom);
+  return (
+    Math.abs(firstPoint.x - secondPoint.x) * worldSize < PLACE_NAME_SPACING.x &&
+    Math.abs(firstPoint.y - secondPoint.y) * worldSize < PLACE_NAME_SPACING.y
+  );
+}
+
+/** Returns the ring radii that are far enough apart to be labelled at the camera's zoom. */
+export function selectRingRadiiKm(camera: MapCamera): number[] {
+  const pointsPerKm = projectDistance(1, camera.center.lat) * getWorldSize(camera.zoom);
+  const radiiKm: number[] = [];
+  for (const radiusKm of RING_RADII_KM) {
+    if ((radiusKm - (radiiKm.at(-1) ?? 0)) * pointsPerKm >= MIN_RING_SPACING_POINTS) {
+      radiiKm.push(radiusKm);
+    }
+  }
+  return radiiKm;
+}

@@ -1,0 +1,95 @@
+import FileText from 'lucide-react-native/icons/file-text';
+
+import type { LibraryItemKind } from '@/api/generated';
+import { ChipGroup } from '@/components/ChipGroup';
+import { Field } from '@/components/Field';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { SwitchRow } from '@/components/SwitchRow';
+import { CONDITION_OPTIONS, MODE_OPTIONS } from '@/features/books/labels';
+import { formatCount, joinDetails } from '@/lib/text';
+
+import { countOwnedRows, hasOfferedRows, type ImportChoices } from './importChoices';
+import type { UploadedImport } from './ImportSourceCard';
+import { FORMAT_LABELS, formatShelfName } from './importText';
+import { ShelfChoiceRow } from './ShelfChoiceRow';
+
+interface ImportChoicesFormProps {
+  upload: UploadedImport;
+  choices: ImportChoices;
+  onChange: (choices: ImportChoices) => void;
+}
+
+export function ImportChoicesForm({ upload, choices, onChange }: ImportChoicesFormProps) {
+  const { format, row_count, invalid_isbn_row_count } = upload.libraryImport;
+  const ownedRowCount = countOwnedRows(choices);
+  const isbnNote =
+    invalid_isbn_row_count > 0
+      ? `The ISBN is not valid in ${formatCount(invalid_isbn_row_count, 'row')}. Title and author are enough to find matches.`
+      : undefined;
+
+  function changeKind(shelfName: string, kind: LibraryItemKind | null) {
+    const shelfChoices = choices.shelfChoices.map((choice) =>
+      choice.shelf.name === shelfName ? { ...choice, kind } : choice,
+    );
+    onChange({ ...choices, shelfChoices });
+  }
+
+  return (
+    <>
+      <ListGroup footnote={isbnNote}>
+        <ListRow
+          icon={FileText}
+          title={upload.fileName}
+          subtitle={joinDetails([FORMAT_LABELS[format], formatCount(row_count, 'row')])}
+        />
+      </ListGroup>
+      <ListGroup
+        title="Where each shelf goes"
+        footnote="Books you already have are not added twice."
+      >
+        {choices.shelfChoices.map(({ shelf, kind }) => (
+          <ShelfChoiceRow
+            key={shelf.name}
+            shelfName={formatShelfName(shelf.name, choices.shelfChoices.length)}
+            rowCount={shelf.row_count}
+            kind={kind}
+            onChange={(nextKind) => changeKind(shelf.name, nextKind)}
+          />
+        ))}
+      </ListGroup>
+      {ownedRowCount > 0 && (
+        <ListGroup>
+          <SwitchRow
+            title="Offer the books I own"
+            subtitle={`${formatCount(ownedRowCount, 'book')} marked as owned will go to Offered instead.`}
+            value={choices.offersOwnedBooks}
+            onChange={(offersOwnedBooks) => onChange({ ...choices, offersOwnedBooks })}
+          />
+        </ListGroup>
+      )}
+      {hasOfferedRows(choices) && (
+        <>
+          <Field label="Condition" hint="For offered books that have none in the file.">
+            <ChipGroup
+              label="Condition"
+              options={CONDITION_OPTIONS}
+              value={choices.condition}
+              onChange={(condition) => onChange({ ...choices, condition })}
+            />
+          </Field>
+          <Field label="I want to">
+            <SegmentedControl
+              label="I want to"
+              role="radio"
+              options={MODE_OPTIONS}
+              value={choices.mode}
+              onChange={(mode) => onChange({ ...choices, mode })}
+            />
+          </Field>
+        </>
+      )}
+    </>
+  );
+}
