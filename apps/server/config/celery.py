@@ -7,6 +7,7 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 TASK_INTERVALS = {
     "shelfhop.accounts.tasks.purge_expired_credentials": timedelta(hours=1),
+    "shelfhop.catalog.tasks.enrich_books": timedelta(seconds=10),
     "shelfhop.chat.tasks.send_unread_emails": timedelta(minutes=1),
     "shelfhop.exchanges.tasks.expire_exchanges": timedelta(minutes=10),
     "shelfhop.exchanges.tasks.send_exchange_reminders": timedelta(minutes=5),

@@ -130,7 +130,10 @@ RATE_LIMITS: dict[str, str] = {
     "report": "30/hour",
     "upload": "200/hour",
     "import": "30/hour",
+    "export": "30/hour",
     "catalog_lookup": "120/minute",
+    "open_library_api": "3/second",
+    "open_library_covers": "5/second",
     **env.json("RATE_LIMITS", {}),
 }
 

@@ -6,7 +6,7 @@ from shelfhop.core.errors import NotAuthenticatedError
 
 
 def lock_users(user_ids: Iterable[UUID]) -> dict[UUID, User]:
-    """Lock and reload users. A write takes these locks first, and in id order, to avoid deadlocks."""
+    """Lock and reload users. To avoid deadlocks, a write takes these locks first, in id order."""
     users = User.objects.select_for_update(no_key=True).filter(id__in=user_ids).order_by("id")
     return {user.id: user for user in users}
 

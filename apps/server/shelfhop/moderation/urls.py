@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from shelfhop.moderation.views import ReportListView
+
+urlpatterns = [path("reports", ReportListView.as_view())]

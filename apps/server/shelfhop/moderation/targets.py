@@ -1,0 +1,84 @@
+"""How each type of reported object is read, hidden and removed."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from shelfhop.accounts.models import User
+from shelfhop.accounts.services.profiles import set_profile_photo
+from shelfhop.chat.models import Message
+from shelfhop.chat.services import remove_message
+from shelfhop.communities.models import BoardPost, Community
+from shelfhop.communities.services.communities import delete_community
+from shelfhop.core.images import get_image_url
+from shelfhop.library.models import LibraryItem
+from shelfhop.library.services import remove_item
+from shelfhop.moderation.models import Report
+from shelfhop.threads.models import ThreadPost
+
+TargetType = Report.TargetType
+
+POST_MODELS: dict[str, type[BoardPost] | type[ThreadPost]] = {
+    TargetType.BOARD_POST: BoardPost,
+    TargetType.THREAD_POST: ThreadPost,
+}
+
+
+@dataclass(frozen=True)
+class TargetCopy:
+    author_id: UUID
+    content: str
+
+
+def copy_target(*, reporter: User, target_type: str, target_id: UUID) -> TargetCopy:
+    """Raise `DoesNotExist` where `reporter` may not see the target."""
+    match target_type:
+        case TargetType.USER:
+            # Blocks do not apply: a user can report someone after a block in either direction.
+            user = User.objects.get(id=target_id, deleted_at=None)
+            return TargetCopy(user.id, join_lines(user.display_name, get_image_url(user.photo_key)))
+        case TargetType.LISTING:
+            items = LibraryItem.objects.visible_to(reporter).filter(kind=LibraryItem.Kind.OFFERED)
+            item = items.get(id=target_id)
+            photo_urls = [get_image_url(key) for key in item.photo_keys]
+            content = join_lines(item.book.title, *item.book.authors, item.note, *photo_urls)
+            return TargetCopy(item.owner_id, content)
+        case TargetType.MESSAGE:
+            messages = Message.objects.visible_to(reporter).filter(type=Message.Type.TEXT)
+            return TargetCopy(*messages.values_list("sender_id", "body").get(id=target_id))
+        case TargetType.COMMUNITY:
+            community = Community.objects.visible_to(reporter).get(id=target_id)
+            return TargetCopy(community.admin_id, join_lines(community.name, community.description))
+        case _:
+            post = POST_MODELS[target_type].objects.visible_to(reporter).get(id=target_id)
+            return TargetCopy(post.author_id, post.text)
+
+
+def join_lines(*lines: str | None) -> str:
+    return "\n".join(filter(None, lines))
+
+
+def set_post_hidden(report: Report, *, is_hidden: bool) -> None:
+    """Only posts are hidden by reports; for other targets this does nothing."""
+    if post_model := POST_MODELS.get(report.target_type):
+        post_model.objects.filter(id=report.target_id).update(is_hidden=is_hidden)
+
+
+def remove_target(report: Report) -> None:
+    """Remove the target if it still exists. For a user, that is the profile photo."""
+    match report.target_type:
+        case TargetType.USER:
+            for user in User.objects.filter(id=report.target_id, is_active=True):
+                set_profile_photo(user=user, image=None)
+        case TargetType.LISTING:
+            for item in LibraryItem.objects.filter(id=report.target_id):
+                remove_item(owner=item.owner, item_id=item.id)
+        case TargetType.MESSAGE:
+            for message in Message.objects.filter(id=report.target_id):
+                remove_message(message=message)
+        case TargetType.COMMUNITY:
+            for community in Community.objects.filter(id=report.target_id):
+                delete_community(community=community)
+        case _:
+            POST_MODELS[report.target_type].objects.filter(id=report.target_id).update(
+                is_removed=True
+            )
