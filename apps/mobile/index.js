@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createElement, useState } from 'react';
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
@@ -7,7 +7,7 @@ import { createNativeDeviceServices } from './src/device/native/createNativeDevi
 
 function Root(buildConfiguration) {
   const [deviceServices] = useState(() => createNativeDeviceServices(buildConfiguration));
-  return <App deviceServices={deviceServices} />;
+  return createElement(App, { deviceServices });
 }
 
 AppRegistry.registerComponent(appName, () => Root);

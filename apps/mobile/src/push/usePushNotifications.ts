@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useUnreadCount } from '@/api/hooks/conversations';
-import { getCurrentUserId } from '@/auth/sessionStore';
+import { useSessionStore } from '@/auth/sessionStore';
 import { useDeviceServices } from '@/device/DeviceServicesContext';
 
 import { buildLocalNotification, openNotificationSubject } from './notificationRouting';
@@ -35,7 +35,8 @@ export function usePushNotifications(): void {
   useEffect(
     () => () => {
       // The tree also unmounts when Android destroys the activity of a user who stays signed in.
-      if (getCurrentUserId() === null) {
+      const { isRestored, userId } = useSessionStore.getState();
+      if (isRestored && userId === null) {
         void localNotifications.cancelAll();
         void localNotifications.setBadgeCount(0);
       }

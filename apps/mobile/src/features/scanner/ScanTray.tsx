@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useMemo } from 'react';
-import { View } from 'react-native';
+import { useEffect, useMemo, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '@/components/Chip';
@@ -16,7 +16,7 @@ import { CONDITION_LABELS, KIND_LABELS } from '@/features/books/labels';
 import { useLibrary } from '@/features/library/useLibrary';
 import { formatCount, joinDetails } from '@/lib/text';
 import { createStyles } from '@/theme/createStyles';
-import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/metrics';
+import { COMPACT_WINDOW_WIDTH, MIN_TARGET_SIZE, radii, spacing } from '@/theme/metrics';
 
 import { SaveBatchButton } from './SaveBatchButton';
 import type { ScanBatchStore } from './scanBatchStore';
@@ -49,6 +49,14 @@ export function ScanTray({
     () => scans.map((scan) => ({ scan, status: getScanStatus(scan, kind, libraryItems) })),
     [scans, kind, libraryItems],
   );
+  const listRef = useRef<FlashListRef<(typeof rows)[number]>>(null);
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const newestIsbn = scans[0]?.isbn;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestIsbn]);
+
   const title =
     scans.length === 0 ? 'No books yet' : `${formatCount(scans.length, 'book')} scanned`;
 
@@ -60,7 +68,7 @@ export function ScanTray({
           onPress={() => onExpandedChange(!isExpanded)}
           style={styles.title}
         >
-          <Text variant="subheading" style={styles.titleText}>
+          <Text variant={isCompact ? 'control' : 'subheading'} style={styles.titleText}>
             {title}
           </Text>
           <Icon icon={isExpanded ? ChevronDown : ChevronUp} size={18} color="textSecondary" />
@@ -76,6 +84,7 @@ export function ScanTray({
       </View>
       <View style={styles.list}>
         <FlashList
+          ref={listRef}
           data={rows}
           keyExtractor={({ scan }) => scan.isbn}
           renderItem={({ item }) => <ScanRow {...item} onPress={onOpenScan} />}

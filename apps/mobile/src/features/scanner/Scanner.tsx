@@ -1,18 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StatusBar, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
 
 import { Sheet } from '@/components/Sheet';
 import { useDeviceServices } from '@/device/DeviceServicesContext';
 import { parseIsbn } from '@/features/books/isbn';
 import { useIsForeground } from '@/lib/useIsForeground';
 import { createStyles } from '@/theme/createStyles';
-import { spacing } from '@/theme/metrics';
 
 import { BatchSettingsSheet } from './BatchSettingsSheet';
 import { CameraNotice } from './CameraNotice';
 import { IsbnForm } from './IsbnForm';
+import { ManualEntry } from './ManualEntry';
 import { addScan, type ScanBatchStore } from './scanBatchStore';
 import { type ScanMode, ScannerHeader } from './ScannerHeader';
 import { ScanSheet } from './ScanSheet';
@@ -22,9 +22,6 @@ import { useCameraAccess } from './useCameraAccess';
 import { useScanFeedback } from './useScanFeedback';
 import { useScanLookups } from './useScanLookups';
 import { Viewfinder } from './Viewfinder';
-
-// Keeps the form's button above the keyboard.
-const KEYBOARD_CLEARANCE = 110;
 
 type OpenSheet = { name: 'isbn' | 'settings' } | { name: 'scan'; isbn: string } | null;
 
@@ -47,7 +44,9 @@ export function Scanner({ store, initialMode, onSingleScan }: ScannerProps) {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isTrayExpanded, setIsTrayExpanded] = useState(false);
   const [sheet, setSheet] = useState<OpenSheet>(null);
-  const isCameraCovered = mode === 'batch' && isTrayExpanded;
+  const hasScans = useStore(store, ({ scans }) => scans.length > 0);
+  const hasTray = mode === 'batch' && (status === 'granted' || hasScans);
+  const isCameraCovered = hasTray && isTrayExpanded;
 
   const closeSheet = () => setSheet(null);
   const openScanSheet = useCallback((isbn: string) => setSheet({ name: 'scan', isbn }), []);
@@ -99,18 +98,16 @@ export function Scanner({ store, initialMode, onSingleScan }: ScannerProps) {
             <Viewfinder feedback={feedback} onTypeIsbn={() => setSheet({ name: 'isbn' })} />
           )}
           {status !== 'granted' && status !== 'loading' && (
-            <KeyboardAwareScrollView
-              bottomOffset={KEYBOARD_CLEARANCE}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.manualEntry}
-            >
-              <CameraNotice status={status} onRequestPermission={requestPermission} />
-              <IsbnForm onSubmit={submitIsbn} />
-            </KeyboardAwareScrollView>
+            <ManualEntry
+              notice={<CameraNotice status={status} onRequestPermission={requestPermission} />}
+              isFormFirst={hasTray}
+              feedbackText={feedback?.text}
+              onSubmit={submitIsbn}
+            />
           )}
         </View>
       )}
-      {mode === 'batch' && (
+      {hasTray && (
         <ScanTray
           store={store}
           isExpanded={isTrayExpanded}
@@ -135,5 +132,4 @@ export function Scanner({ store, initialMode, onSingleScan }: ScannerProps) {
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   body: { flex: 1, pointerEvents: 'box-none' },
-  manualEntry: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl },
 }));

@@ -85,7 +85,10 @@ describe('report', () => {
 
     await pressButton('Dismiss');
 
-    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    // Testing Library treats two open modal siblings as hiding each other.
+    expect(
+      await screen.findByText('Discard your changes?', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 });
 

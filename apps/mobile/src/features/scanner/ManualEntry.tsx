@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme/metrics';
+
+import { IsbnForm } from './IsbnForm';
+
+// Keeps the form's button above the keyboard.
+const KEYBOARD_CLEARANCE = 110;
+
+interface ManualEntryProps {
+  notice: ReactNode;
+  /** For the small area above the batch's list. */
+  isFormFirst: boolean;
+  feedbackText?: string;
+  onSubmit: (isbn: string) => void;
+}
+
+export function ManualEntry({ notice, isFormFirst, feedbackText, onSubmit }: ManualEntryProps) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {!isFormFirst && notice}
+      <IsbnForm onSubmit={onSubmit} />
+      {feedbackText ? (
+        <Text variant="caption" align="center">
+          {feedbackText}
+        </Text>
+      ) : null}
+      {isFormFirst && notice}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl },
+});
