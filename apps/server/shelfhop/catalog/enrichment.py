@@ -9,13 +9,14 @@ from django.utils import timezone
 
 from shelfhop.catalog.books import store_provider_books
 from shelfhop.catalog.models import Book
-from shelfhop.catalog.provider import get_catalog_provider
+from shelfhop.catalog.provider import CatalogProviderError, get_catalog_provider
 from shelfhop.catalog.selectors import get_provider_books_by_isbn
 from shelfhop.catalog.signals import book_enriched
 from shelfhop.core.images import InvalidImageError, decode_image, store_image
 
 BATCH_SIZE = 20
 RETRY_DELAY = timedelta(minutes=15)
+COVER_RETRY_DELAY = timedelta(hours=1)
 
 logger = structlog.get_logger(__name__)
 
@@ -24,13 +25,20 @@ def enrich_due_books() -> None:
     """Process one batch. After a `CatalogProviderError` its remaining Books are due again later."""
     books = claim_due_books()
     user_books = [book for book in books if book.source == Book.Source.USER]
-    for book in books:
-        if book.source == Book.Source.PROVIDER:
-            store_cover(book)
-
     provider_books = load_provider_books([book.isbn13 for book in user_books if book.isbn13])
-    for book in user_books:
-        complete_user_book(book, provider_book=provider_books.get(book.isbn13))
+    # One instance for each row, so that a cover is downloaded once.
+    provider_books |= {book.isbn13: book for book in books if book.source == Book.Source.PROVIDER}
+    for book in books:
+        try:
+            if book.source == Book.Source.PROVIDER:
+                store_cover(book)
+            else:
+                complete_user_book(book, provider_book=provider_books.get(book.isbn13))
+        except CatalogProviderError:
+            # Separated from its batch, so that one cover that always fails cannot block the rest.
+            book.enrichment_due_at = timezone.now() + COVER_RETRY_DELAY
+            book.save(update_fields=["enrichment_due_at"])
+            raise
 
 
 @transaction.atomic

@@ -23,7 +23,7 @@ class CatalogSearchView(ApiView):
     def get(self, request: Request) -> Response:
         text = self.validate_query(CatalogSearchSerializer)["text"]
         books = search_catalog(text=text, user=self.user)
-        return self.get_paginated_response(BookSerializer(books, many=True).data)
+        return self.get_paginated_response([BookSerializer(book).data for book in books])
 
 
 class IsbnLookupView(ApiView):

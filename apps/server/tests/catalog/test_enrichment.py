@@ -89,3 +89,16 @@ def test_book_is_retried_after_an_outage(user, catalog_provider):
 
     book.refresh_from_db()
     assert book.genres == ["classics"]
+
+
+def test_failing_cover_does_not_block_the_rest_of_its_batch(user, catalog_provider):
+    book_without_record = create_typed_book(user, isbn13="9791099999993")
+    create_typed_book(user)
+    catalog_provider.download_cover.side_effect = CatalogProviderError
+    enrich_books()
+
+    with time_machine.travel(timezone.now() + RETRY_DELAY):
+        enrich_books()
+
+    book_without_record.refresh_from_db()
+    assert book_without_record.enrichment_due_at is None

@@ -56,7 +56,6 @@ export function CatalogSearch({ initialText, onSelect, onEnterManually }: Catalo
         onChangeText={setText}
         placeholder="Title or author"
         maxLength={MAX_TEXT_LENGTH}
-        autoFocus
         style={styles.field}
       />
       <ScrollView

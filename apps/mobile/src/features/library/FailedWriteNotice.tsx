@@ -20,7 +20,7 @@ const FAILURE_TEXTS: Record<LibraryWrite['type'], string> = {
 async function confirmDiscard(itemId: string): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: "Discard what wasn't saved?",
-    confirmLabel: 'Discard',
+    confirmLabel: 'Discard changes',
     isDestructive: true,
   });
   if (isConfirmed) {

@@ -98,20 +98,21 @@ function ignoreNotFound(error: unknown): null {
 
 async function sendWrite(write: LibraryWrite, { files }: DeviceServices): Promise<void> {
   await cacheLibraryItem(write.itemId, await requestWrite(write, files));
-}
-
-async function finishWrite(write: LibraryWrite, { files }: DeviceServices): Promise<void> {
-  const entries = libraryOutbox.getEntries();
-  if (!entries.some(({ status }) => status === 'pending')) {
+  const pendingEntries = libraryOutbox.getEntries().filter(({ status }) => status === 'pending');
+  // Only after the last write of a series, such as a scanned shelf.
+  if (pendingEntries.length === 1) {
     invalidateLibraryDependents();
   }
+}
+
+async function deleteUploadFile(write: LibraryWrite, { files }: DeviceServices): Promise<void> {
   if (write.type !== 'uploadPhoto') {
     return;
   }
   // Saving over a failed write queues its uploads again, and the new entries need the file.
-  const isFileInUse = entries.some(
-    ({ payload }) => payload.type === 'uploadPhoto' && payload.photoId === write.photoId,
-  );
+  const isFileInUse = libraryOutbox
+    .getEntries()
+    .some(({ payload }) => payload.type === 'uploadPhoto' && payload.photoId === write.photoId);
   if (!isFileInUse) {
     await files.deleteFile(write.file);
   }
@@ -120,5 +121,5 @@ async function finishWrite(write: LibraryWrite, { files }: DeviceServices): Prom
 export const libraryOutbox: Outbox<LibraryWrite> = new Outbox({
   name: 'library',
   send: sendWrite,
-  onRemove: finishWrite,
+  onRemove: deleteUploadFile,
 });
