@@ -1,5 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { countCharacters } from '@/lib/text';
@@ -18,17 +18,32 @@ interface ComposerProps {
   maxLength: number;
   /** A rejection puts the text back; the caller reports the error. */
   onSend: (text: string) => unknown;
+  initialText?: string;
+  onTextChange?: (text: string) => void;
   leading?: ReactNode;
   isDisabled?: boolean;
 }
 
 /** Holds the draft itself, so that typing re-renders nothing else on the screen. */
-export function Composer({ placeholder, maxLength, onSend, leading, isDisabled }: ComposerProps) {
+export function Composer({
+  placeholder,
+  maxLength,
+  onSend,
+  initialText = '',
+  onTextChange,
+  leading,
+  isDisabled,
+}: ComposerProps) {
   const styles = useStyles();
-  const [draft, setDraft] = useState('');
+  const [draft, setDraft] = useState(initialText);
   const text = draft.trim();
   const characterCount = countCharacters(text);
   const canSend = !isDisabled && characterCount > 0 && characterCount <= maxLength;
+
+  const reportDraft = useEffectEvent((nextDraft: string) => onTextChange?.(nextDraft));
+  useEffect(() => {
+    reportDraft(draft);
+  }, [draft]);
 
   const sendDraft = async () => {
     setDraft('');

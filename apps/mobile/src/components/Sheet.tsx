@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { durations } from '@/theme/metrics';
@@ -9,6 +9,8 @@ import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 /** Mounts its panel above the navigator while it is open, and until it has slid out of view. */
 export function Sheet(props: SheetPanelProps) {
   const [isMounted, setIsMounted] = useState(props.isOpen);
+  // The portal host renders its nodes without keys, so one sheet could inherit another's state.
+  const panelKey = useId();
   const isClosing = isMounted && !props.isOpen;
 
   if (props.isOpen && !isMounted) {
@@ -34,7 +36,7 @@ export function Sheet(props: SheetPanelProps) {
 
   return isMounted ? (
     <Portal>
-      <SheetPanel {...props} />
+      <SheetPanel key={panelKey} {...props} />
     </Portal>
   ) : null;
 }

@@ -55,6 +55,20 @@ test("Android's back button closes the sheet and keeps the screen", async () => 
   expect(getCurrentRoute()?.name).toBe('Screen');
 });
 
+test('a confirmation stays mounted when the action sheet that opened it unmounts', async () => {
+  const askForConfirmation = () =>
+    void requestConfirmation({ title: 'Sure?', confirmLabel: 'Yes' });
+  await renderComponent(<OpenActionSheet onEdit={askForConfirmation} />);
+  await pressButton('Edit');
+  const heading = await screen.findByText('Sure?');
+
+  await waitFor(() =>
+    expect(screen.queryAllByText('Emma', { includeHiddenElements: true }).length).toBe(0),
+  );
+
+  expect(heading).toBeOnTheScreen();
+});
+
 test.each([
   ['Delete', true],
   ['Cancel', false],
