@@ -54,4 +54,4 @@ class GuestApiView(ApiView):
     @property
     def client_address(self) -> str:
         """uvicorn applies X-Forwarded-For only when the peer is in FORWARDED_ALLOW_IPS."""
-        return str(self.request.META["REMOTE_ADDR"])
+        return str(self.request.META.get("REMOTE_ADDR"))

@@ -51,6 +51,6 @@ class DisconnectingRedisManager(socketio.AsyncRedisManager):  # type: ignore[mis
                     self.has_missed_events = True
 
     def close_sockets(self, *, rooms: list[str] | None) -> None:
-        """Close the transports of `rooms`, or of every socket, so that clients reconnect."""
-        for _, transport_id in list(self.get_participants("/", rooms)):
-            self.server.start_background_task(self.server.eio.disconnect, transport_id)
+        """Disconnect this process's sockets in `rooms`, or all of them."""
+        for socket_id, _ in list(self.get_participants("/", rooms)):
+            self.server.start_background_task(self.server.disconnect, socket_id, ignore_queue=True)
