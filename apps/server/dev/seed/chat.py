@@ -16,7 +16,7 @@ SATURDAY = 5
 NATIONAL_LIBRARY_PIN = {"lat": -34.9022, "lng": -56.1778}
 PAST_SWAP_COUNT = 33
 # These users take part in more swaps, so that their profiles are well filled.
-FREQUENT_USER_NAMES = ["maya", "ana", "ana", "tom", "mei", "luis", "ravi", "ida"]
+FREQUENT_USER_NAMES = ["ana", "tom", "ana", "mei", "maya", "ana", "tom", "luis", "maya", "ravi", "ida"]
 RATINGS = [
     (5, "On time, and the book is just as described."),
     (5, "Muy amable. El libro estaba impecable."),

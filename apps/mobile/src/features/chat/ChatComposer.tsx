@@ -5,6 +5,7 @@ import { showStorageErrorToast } from '@/features/library/useSaveLibraryItem';
 import { generateUuid } from '@/lib/uuid';
 import { useNotificationPermissionPrompt } from '@/push/useNotificationPermissionPrompt';
 
+import { getMessageDraft, setMessageDraft } from './messageDrafts';
 import { messageOutbox } from './messageOutbox';
 
 const MAX_MESSAGE_LENGTH = 2000;
@@ -33,6 +34,8 @@ export function ChatComposer({ conversationId, currentExchange, onSent }: ChatCo
     <Composer
       placeholder="Message"
       maxLength={MAX_MESSAGE_LENGTH}
+      initialText={getMessageDraft(conversationId)}
+      onTextChange={(text) => setMessageDraft(conversationId, text)}
       onSend={sendMessage}
       leading={<ExchangeMenu conversationId={conversationId} exchange={currentExchange} />}
     />

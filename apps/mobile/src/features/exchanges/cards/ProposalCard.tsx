@@ -10,6 +10,7 @@ import { spacing } from '@/theme/metrics';
 import { ExchangeBooks } from '../ExchangeBooks';
 import { ExchangeButtons } from '../ExchangeButtons';
 import { ExchangeProgress } from '../ExchangeProgress';
+import { isExchangeAgreed } from '../exchangeRules';
 import { formatProposalHeading } from '../exchangeText';
 
 interface ProposalCardProps {
@@ -30,7 +31,8 @@ export function ProposalCard({ exchange, peer, createdAt }: ProposalCardProps) {
         <Text variant="mono">{formatTime(createdAt)}</Text>
       </View>
       <ExchangeBooks exchange={exchange} />
-      <ExchangeProgress exchange={exchange} />
+      {/* The header above the chat shows the progress of an agreed exchange. */}
+      {!isExchangeAgreed(exchange) && <ExchangeProgress exchange={exchange} />}
       {exchange.is_waiting && (
         <Text variant="caption" color="warningText">
           A book here is promised in another exchange. This can be accepted if that one falls

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -8,7 +7,6 @@ import { applyServerErrors } from '@/api/formErrors';
 import type { Exchange } from '@/api/generated';
 import { useSetMeeting } from '@/api/hooks/exchanges';
 import { useCurrentUser } from '@/api/hooks/me';
-import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
 import { FormFooter } from '@/components/FormFooter';
@@ -80,7 +78,7 @@ export function MeetingForm({ exchange }: { exchange: Exchange }) {
         control={form.control}
         name="pin"
         render={({ field }) => (
-          <Field label="Where" hint="Move the map to put the pin on the spot. Only you two see it.">
+          <Field label="Where" hint="Drag the map to place the pin. Only you two see it.">
             <Card isPadded={false} style={styles.map}>
               <PinPickerMap position={field.value} onChange={field.onChange} />
             </Card>
@@ -92,6 +90,7 @@ export function MeetingForm({ exchange }: { exchange: Exchange }) {
         name="label"
         label="Place"
         placeholder="Library entrance, café, station…"
+        hint="Choose a busy public place, in daylight if you can."
         returnKeyType="done"
       />
       <Controller
@@ -106,15 +105,10 @@ export function MeetingForm({ exchange }: { exchange: Exchange }) {
           />
         )}
       />
-      <Banner
-        tone="info"
-        icon={ShieldCheck}
-        message="Meet in a busy public place, in daylight if you can."
-      />
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { height: 240 },
+  map: { height: 280 },
 });

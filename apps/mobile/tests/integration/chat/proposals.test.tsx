@@ -1,0 +1,66 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildBook, buildItemSummary, buildListing } from '@tests/fixtures/books';
+import { buildExchange, CONVERSATION_ID, PEER_ID } from '@tests/fixtures/chat';
+import { buildPage, mockApi } from '@tests/support/server';
+
+import { mockChat, press, renderChat } from './support';
+
+const ownItem = buildItemSummary({ book: buildBook({ title: 'Middlemarch' }) });
+const peerItem = buildListing();
+
+function mockProposals() {
+  const chat = mockChat();
+  mockApi('get', '/library-items', buildPage([ownItem]));
+  mockApi('get', '/listings/:id', { listing: peerItem });
+  mockApi('get', '/users/:id/library-items', ({ params }) =>
+    buildPage([params.id === PEER_ID ? peerItem : ownItem]),
+  );
+  return mockApi('post', '/exchanges', ({ body }) => {
+    chat.exchanges = [buildExchange(body)];
+    return chat.exchanges[0];
+  });
+}
+
+test('a chat opened from a match proposes its swap in one press', async () => {
+  const requests = mockProposals();
+  await renderChat({
+    userId: PEER_ID,
+    proposal: { myItemId: ownItem.id, theirItemId: peerItem.id },
+  });
+  await screen.findByText('The Great Gatsby for Middlemarch');
+
+  await press('Propose swap');
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Propose swap' })).toBeNull());
+  expect(requests.map(({ body }) => body)).toEqual([
+    { conversation_id: CONVERSATION_ID, give_item_id: ownItem.id, return_item_id: peerItem.id },
+  ]);
+});
+
+test("a chat opened from a listing asks only for the user's own book", async () => {
+  const requests = mockProposals();
+  await renderChat({ userId: PEER_ID, proposal: { theirItemId: peerItem.id } });
+
+  await press('Make a proposal');
+  await press(/Middlemarch/, 'radio');
+  await press('Propose swap');
+
+  await waitFor(() => expect(requests[0]?.body).toMatchObject({ return_item_id: peerItem.id }));
+});
+
+test.each([
+  ['Give a book', ownItem, 'Offer as a gift'],
+  ['Ask for a book', peerItem, 'Ask as a gift'],
+])('"%s" proposes one item', async (menuLabel, item, submitLabel) => {
+  const requests = mockProposals();
+  await renderChat();
+
+  await press('Exchange actions');
+  await press(menuLabel);
+  await press(new RegExp(item.book.title), 'radio');
+  await press(submitLabel);
+
+  await waitFor(() =>
+    expect(requests[0]?.body).toMatchObject({ give_item_id: item.id, return_item_id: null }),
+  );
+});
