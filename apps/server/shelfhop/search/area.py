@@ -1,5 +1,4 @@
 from dataclasses import dataclass
-from typing import Self
 
 from django.db.models import F, Q
 from django.db.models.expressions import CombinedExpression
@@ -16,9 +15,6 @@ class SearchArea:
     @property
     def max_squared_distance(self) -> float:
         return (self.radius_km * DISTANCE_UNITS_PER_KM) ** 2
-
-    def limit_radius(self, radius_km: float) -> Self:
-        return type(self)(self.center, min(radius_km, self.radius_km))
 
     def contains(self, cell: Cell) -> bool:
         cell_height, cell_width = compute_cell_size(self.center)

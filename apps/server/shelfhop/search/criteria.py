@@ -21,7 +21,7 @@ class SearchCriteria:
     text: SearchText
     area: SearchArea
     item_filter: Q
-    is_selective: bool
+    has_cell_filter: bool
 
 
 def build_search_criteria(
@@ -45,12 +45,11 @@ def build_search_criteria(
     }
     value_filter = Q(**{lookup: values for lookup, values in values_by_lookup.items() if values})
     cell_filter = reduce(or_, (Q(cell_lat=lat, cell_lng=lng) for lat, lng in cell), Q())
-    search_text = SearchText.parse(text)
     return SearchCriteria(
-        text=search_text,
+        text=SearchText.parse(text),
         area=SearchArea(get_search_center(user=user, city_id=city), radius_km),
         item_filter=value_filter & cell_filter,
-        is_selective=search_text.is_selective or bool(cell),
+        has_cell_filter=bool(cell),
     )
 
 

@@ -12,7 +12,7 @@ from shelfhop.library.models import LibraryItem
 from shelfhop.matching.selectors import build_is_wanted_expression
 from shelfhop.search.area import SearchArea
 from shelfhop.search.criteria import DEFAULT_RADIUS_KM, SearchCriteria
-from shelfhop.search.text import SearchText
+from shelfhop.search.text import SearchText, TextFilter
 
 ORDERING = ("squared_distance", "id")
 EXPANSION_STEPS_KM = (2, 8)
@@ -66,59 +66,61 @@ def find_positions(
     after: SearchPosition | None,
     limit: int,
 ) -> list[SearchPosition]:
-    def find_for_filter(filter_index: int, text_filter: Q, limit: int) -> list[SearchPosition]:
-        filter_after = after if after and after.filter_index == filter_index else None
-        rows = find_nearest(listings.filter(text_filter), criteria, after=filter_after, limit=limit)
-        return [SearchPosition(filter_index, *row) for row in rows]
+    """Continue through the text's filters in order. If none finds anything, allow for a typo."""
+    positions: list[SearchPosition] = []
+
+    def extend_positions(filter_index: int, text_filter: TextFilter) -> None:
+        rows = find_nearest(
+            listings.filter(text_filter.condition),
+            area=criteria.area,
+            is_expanding=not (text_filter.is_selective or criteria.has_cell_filter),
+            after=after if after and after.filter_index == filter_index else None,
+            limit=limit - len(positions),
+        )
+        positions.extend(SearchPosition(filter_index, *row) for row in rows)
 
     first_index = after.filter_index if after else 0
     if first_index != CORRECTED_FILTER_INDEX:
-        positions: list[SearchPosition] = []
         for index, text_filter in enumerate(criteria.text.build_ordered_filters()):
             if index >= first_index and len(positions) < limit:
-                positions += find_for_filter(index, text_filter, limit - len(positions))
+                extend_positions(index, text_filter)
         if positions or after:
             return positions
 
-    corrected_filter = criteria.text.build_corrected_filter()
-    if corrected_filter is None:
-        return []
-    return find_for_filter(CORRECTED_FILTER_INDEX, corrected_filter, limit)
+    if corrected_filter := criteria.text.build_corrected_filter():
+        extend_positions(CORRECTED_FILTER_INDEX, TextFilter(corrected_filter, is_selective=True))
+    return positions
 
 
 def find_nearest(
     listings: QuerySet[LibraryItem],
-    criteria: SearchCriteria,
     *,
+    area: SearchArea,
+    is_expanding: bool,
     after: SearchPosition | None,
     limit: int,
 ) -> list[tuple[float, UUID]]:
     """Return `(squared_distance, id)` rows, from the smallest area that holds `limit` of them."""
-    ranked = listings.annotate(squared_distance=criteria.area.build_squared_distance_expression())
+    ranked = listings.annotate(squared_distance=area.build_squared_distance_expression())
     if after:
         ranked = ranked.filter(build_keyset_filter(ORDERING, after[1:]))
     ranked_rows = ranked.order_by(*ORDERING).values_list(*ORDERING)
 
     rows: list[tuple[float, UUID]] = []
-    for area in list_expanding_areas(criteria, after=after):
-        rows_in_bounds = ranked_rows.filter(area.build_bounds_filter())[:limit]
-        rows = [row for row in rows_in_bounds if row[0] <= area.max_squared_distance]
+    for step_area in list_expanding_areas(area, after=after) if is_expanding else [area]:
+        rows_in_bounds = ranked_rows.filter(step_area.build_bounds_filter())[:limit]
+        rows = [row for row in rows_in_bounds if row[0] <= step_area.max_squared_distance]
         if len(rows) == limit:
             break
     return rows
 
 
-def list_expanding_areas(
-    criteria: SearchCriteria, *, after: SearchPosition | None
-) -> list[SearchArea]:
+def list_expanding_areas(area: SearchArea, *, after: SearchPosition | None) -> list[SearchArea]:
     """Browsing a dense city fills a page within 2 km, without sorting the whole radius."""
-    area = criteria.area
-    if criteria.is_selective:
-        return [area]
     reached_km = math.sqrt(after.squared_distance) / DISTANCE_UNITS_PER_KM if after else 0
     radii_km = [reached_km + step_km for step_km in EXPANSION_STEPS_KM]
     # An area of more than half the radius saves too little to be worth a query.
-    inner_areas = [area.limit_radius(km) for km in radii_km if km <= area.radius_km / 2]
+    inner_areas = [SearchArea(area.center, km) for km in radii_km if km <= area.radius_km / 2]
     return [*inner_areas, area]
 
 

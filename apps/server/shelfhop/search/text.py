@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from functools import reduce
 from operator import or_
-from typing import Self
+from typing import NamedTuple, Self
 
 from django.db.models import Q
 
@@ -16,6 +16,12 @@ MAX_TOKEN_COUNT = 12
 MAX_SHORT_TITLE_LENGTH = 2
 MIN_SELECTIVE_TOKEN_LENGTH = 4
 MATCHES_NOTHING = Q(pk__in=[])
+
+
+class TextFilter(NamedTuple):
+    condition: Q
+    # So few books match that their listings can be sorted over the whole radius at once.
+    is_selective: bool
 
 
 @dataclass(frozen=True, slots=True)
@@ -37,7 +43,6 @@ class SearchText:
 
     @property
     def is_selective(self) -> bool:
-        """Whether so few books match that the text index is the cheapest first step."""
         return bool(self.isbn13) or any(
             len(token) >= MIN_SELECTIVE_TOKEN_LENGTH or CJK_CHARACTER.match(token)
             for token in self.tokens
@@ -52,12 +57,15 @@ class SearchText:
             return MATCHES_NOTHING
         return Q(*(build_prefix_filter(token) for token in self.tokens))
 
-    def build_ordered_filters(self) -> list[Q]:
+    def build_ordered_filters(self) -> list[TextFilter]:
         """Split `build_filter` so that a title such as "It" precedes every word that starts so."""
         if not 0 < len(self.normalized_text) <= MAX_SHORT_TITLE_LENGTH:
-            return [self.build_filter()]
+            return [TextFilter(self.build_filter(), self.is_selective)]
         is_exact_title = Q(book__normalized_title=self.normalized_text)
-        return [is_exact_title, self.build_filter() & ~is_exact_title]
+        return [
+            TextFilter(is_exact_title, is_selective=True),
+            TextFilter(self.build_filter() & ~is_exact_title, self.is_selective),
+        ]
 
     def build_corrected_filter(self) -> Q | None:
         """Return a filter that allows one typo in each word, or None if there can be no typo."""

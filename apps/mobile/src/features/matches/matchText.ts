@@ -9,7 +9,11 @@ interface MatchText {
 
 export const MATCH_TEXTS: Record<MatchKind, MatchText> = {
   mutual: { badgeLabel: 'Mutual', badgeTone: 'accent', actionLabel: 'Propose swap' },
-  gift: { badgeLabel: 'Gift', badgeTone: 'success', actionLabel: 'Ask for it' },
+  gift: { badgeLabel: 'Gift', badgeTone: 'success', actionLabel: 'Ask as a gift' },
   exchange_offer: { badgeLabel: 'For a swap', badgeTone: 'info', actionLabel: 'Propose swap' },
-  wants_my_book: { badgeLabel: 'Wants yours', badgeTone: 'warning', actionLabel: 'Offer it' },
+  wants_my_book: {
+    badgeLabel: 'Wants yours',
+    badgeTone: 'warning',
+    actionLabel: 'Offer your book',
+  },
 };

@@ -12,7 +12,13 @@ interface FilterSheetFooterProps {
 export function FilterSheetFooter({ canReset, onReset, onDone }: FilterSheetFooterProps) {
   return (
     <View style={styles.row}>
-      <Button label="Reset" variant="secondary" isDisabled={!canReset} onPress={onReset} />
+      <Button
+        label="Reset"
+        variant="secondary"
+        isDisabled={!canReset}
+        onPress={onReset}
+        style={styles.resetButton}
+      />
       <Button label="Show books" onPress={onDone} style={styles.doneButton} />
     </View>
   );
@@ -20,5 +26,6 @@ export function FilterSheetFooter({ canReset, onReset, onDone }: FilterSheetFoot
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  doneButton: { flex: 1 },
+  resetButton: { flex: 1 },
+  doneButton: { flex: 2 },
 });

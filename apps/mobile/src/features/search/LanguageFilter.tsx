@@ -29,6 +29,7 @@ export function LanguageFilter({ languages, onChange }: LanguageFilterProps) {
       <LanguagePickerSheet
         isOpen={isOpen}
         onClose={close}
+        role="checkbox"
         selectedLanguages={languages}
         suggestedLanguages={me.languages}
         onSelect={(language) => onChange(toggleValue(languages, language))}

@@ -61,7 +61,7 @@ export function RadiusFilter({ radiusKm, onChange }: RadiusFilterProps) {
           />
         }
       >
-        <Text variant="subheading">Within {draftRadiusKm} km</Text>
+        <Text color="textSecondary">Show books within {draftRadiusKm} km</Text>
         <Slider
           accessibilityLabel="Distance in kilometres"
           value={draftRadiusKm}

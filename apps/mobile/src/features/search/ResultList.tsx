@@ -37,7 +37,7 @@ export const ResultList = memo(function ResultList({ onSelectRecent, ...search }
       header={
         <ResultListHeader
           {...search}
-          isCorrected={resultsQuery.data?.pages[0]?.is_corrected ?? false}
+          firstPage={resultsQuery.data?.pages[0]}
           onSelectRecent={onSelectRecent}
         />
       }

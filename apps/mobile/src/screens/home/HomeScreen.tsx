@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMatches } from '@/api/hooks/matches';
 import { useCurrentUser } from '@/api/hooks/me';
 import { useNearbyCount } from '@/api/hooks/search';
+import { useReadingNow } from '@/api/hooks/threads';
 import { Banner } from '@/components/Banner';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryStateView } from '@/components/QueryStateView';
@@ -13,6 +14,7 @@ import { HomeActions } from '@/features/home/HomeActions';
 import { MatchRail } from '@/features/home/MatchRail';
 import { MatchRailSkeleton } from '@/features/home/MatchRailSkeleton';
 import { EmptyMatches } from '@/features/matches/EmptyMatches';
+import { ReadingNowRail } from '@/features/threads/ReadingNowRail';
 import { getFirstName } from '@/lib/text';
 import { spacing } from '@/theme/metrics';
 
@@ -21,9 +23,11 @@ export function HomeScreen() {
   const me = useCurrentUser();
   const matchesQuery = useMatches();
   const nearbyCountQuery = useNearbyCount();
+  const readingNowQuery = useReadingNow();
   const nearbyCount = nearbyCountQuery.data;
 
-  const refresh = () => Promise.all([matchesQuery.refetch(), nearbyCountQuery.refetch()]);
+  const refresh = () =>
+    Promise.all([matchesQuery.refetch(), nearbyCountQuery.refetch(), readingNowQuery.refetch()]);
 
   return (
     <ScreenLayout
@@ -50,7 +54,9 @@ export function HomeScreen() {
           page?.results.length ? <MatchRail page={page} /> : <EmptyMatches />
         }
       </QueryStateView>
-      <View style={styles.fullBleed}></View>
+      <View style={styles.fullBleed}>
+        <ReadingNowRail />
+      </View>
     </ScreenLayout>
   );
 }

@@ -43,9 +43,9 @@ describe('Home', () => {
 
   test.each([
     [buildMatch(), 'Propose swap'],
-    [buildMatch({ kind: 'gift', my_item: null }), 'Ask for it'],
+    [buildMatch({ kind: 'gift', my_item: null }), 'Ask as a gift'],
     [buildMatch({ kind: 'exchange_offer', my_item: null }), 'Propose swap'],
-    [buildMatch({ kind: 'wants_my_book', their_item: null }), 'Offer it'],
+    [buildMatch({ kind: 'wants_my_book', their_item: null }), 'Offer your book'],
   ])('match %# opens a chat with its items as the proposal', async (match, actionLabel) => {
     const { onNavigate } = await renderHome(match);
 
