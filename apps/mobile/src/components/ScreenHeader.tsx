@@ -54,6 +54,8 @@ export function ScreenHeader({
               role="heading"
               align={isLarge ? undefined : 'center'}
               numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.7}
             >
               {title}
             </Text>

@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 
@@ -25,6 +25,8 @@ function SheetBody({
   children,
 }: SheetContentProps & { isFrozen: boolean }) {
   const paddingBottom = useBottomBarOffset() + spacing.xs;
+  // The sheet has no height before its first layout, and an unbounded list would mount every row.
+  const maxHeight = useWindowDimensions().height;
   const heading = isTitleHidden ? null : (
     <Text variant="subheading" role="heading" numberOfLines={3}>
       {title}
@@ -34,7 +36,7 @@ function SheetBody({
   return (
     <IsInSheetContext value>
       {size === 'full' ? (
-        <View style={styles.fill}>
+        <View style={[styles.fill, { maxHeight }]}>
           {heading && <View style={styles.fixedHeading}>{heading}</View>}
           <HasFooterContext value={Boolean(footer)}>
             <View style={styles.fill}>{children}</View>

@@ -5,12 +5,12 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useBottomBarOffset } from '@/components/useBottomClearance';
 import { VerticalFade } from '@/components/VerticalFade';
 import { createStyles } from '@/theme/createStyles';
-import { radii, spacing, TAB_BAR_HEIGHT } from '@/theme/metrics';
+import { COMPACT_WINDOW_WIDTH, radii, spacing, TAB_BAR_HEIGHT } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { TabBarItem } from './TabBarItem';
@@ -26,6 +26,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const bottom = useBottomBarOffset();
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
 
   const renderTab = (name: string, icon: LucideIcon, isLabelHidden = false) => {
     const route = state.routes.find((candidate) => candidate.name === name);
@@ -66,7 +67,11 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
         bottomOpacity={1}
         style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT + spacing.lg }]}
       />
-      <View role="tablist" aria-label="Main" style={[styles.bar, { bottom }]}>
+      <View
+        role="tablist"
+        aria-label="Main"
+        style={[styles.bar, isCompact && styles.compactBar, { bottom }]}
+      >
         <View style={[styles.surface, styles.capsule]}>
           {CAPSULE_TABS.map(({ name, icon }) => renderTab(name, icon))}
         </View>
@@ -81,6 +86,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
 const useStyles = createStyles((colors) => ({
   fade: { bottom: 0 },
   bar: { position: 'absolute', left: spacing.lg, right: spacing.lg, flexDirection: 'row', gap: 10 },
+  compactBar: { left: 6, right: 6, gap: 6 },
   surface: {
     height: TAB_BAR_HEIGHT,
     flexDirection: 'row',
