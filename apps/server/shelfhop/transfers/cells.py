@@ -11,6 +11,7 @@ from shelfhop.catalog.work_keys import NAME_SUFFIXES
 from shelfhop.core.text import normalize_text
 
 CONTROL_OR_SPACE_PATTERN = re.compile(r"[\s\x00-\x1f\x7f\u200b\ufeff]+")
+INVALID_BYTE_PATTERN = re.compile(r"[\udc80-\udcff]")
 # Goodreads wraps an ISBN as ="…" and LibraryThing as […].
 ISBN_WRAPPER_PATTERN = re.compile(r"""[="'\[\]]""")
 # A spreadsheet stores an ISBN-10 as a number and so drops its leading zeros.
@@ -23,7 +24,12 @@ LIST_DELIMITER = ";"
 
 
 def clean_text(cell: str) -> str:
-    return CONTROL_OR_SPACE_PATTERN.sub(" ", unicodedata.normalize("NFC", cell)).strip()
+    text = unicodedata.normalize("NFC", replace_invalid_bytes(cell))
+    return CONTROL_OR_SPACE_PATTERN.sub(" ", text).strip()
+
+
+def replace_invalid_bytes(cell: str) -> str:
+    return INVALID_BYTE_PATTERN.sub("\ufffd", cell)
 
 
 def split_isbn_cell(cell: str) -> list[str]:

@@ -12,7 +12,6 @@ from shelfhop.transfers import cells, columns
 from shelfhop.transfers.rows import ImportFormat, ImportRow, ImportRowError
 from shelfhop.transfers.table import TableRow, read_table
 
-REPLACEMENT_CHARACTER = "\ufffd"
 MAX_SHELF_NAME_LENGTH = 60
 MAX_NOTE_LENGTH = 500
 
@@ -41,7 +40,10 @@ def parse_file(content: bytes) -> tuple[ImportFormat, list[ImportRow]]:
 def find_row_error(row: ImportRow, table_row: TableRow) -> str:
     if table_row.has_extra_cells:
         return ImportRowError.EXTRA_CELLS
-    if any(REPLACEMENT_CHARACTER in text for text in [row.title, *row.authors]):
+    column_names = (*columns.TITLE_COLUMNS, *columns.AUTHOR_COLUMNS)
+    if cells.INVALID_BYTE_PATTERN.search(
+        "".join(table_row.cells.get(name, "") for name in column_names)
+    ):
         return ImportRowError.INVALID_ENCODING
     if not row.title and not row.isbn13:
         return ImportRowError.MISSING_TITLE
@@ -130,7 +132,7 @@ def parse_shelfhop_row(row: TableRow) -> ImportRow:
     unescaped_cells = {name: cells.unescape_formula(cell) for name, cell in row.cells.items()}
     unescaped_row = replace(row, cells=unescaped_cells)
     # Other users can read a note, so notes are taken from no other format.
-    note = unescaped_cells.get("note", "").replace("\0", "").strip()
+    note = cells.replace_invalid_bytes(unescaped_cells.get("note", "")).replace("\0", "").strip()
     return replace(
         parse_plain_row(unescaped_row),
         authors=cells.split_list(get_text(unescaped_row, "authors")),

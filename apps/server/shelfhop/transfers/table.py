@@ -39,7 +39,8 @@ class TableRow:
 
 
 def read_table(content: bytes) -> tuple[Header, list[TableRow]]:
-    text = content.decode("utf-8-sig", errors="replace")
+    # Not errors="replace": exports hold real U+FFFD characters, and those rows are valid.
+    text = content.decode("utf-8-sig", errors="surrogateescape")
     header = find_header(text)
     rows = list(islice(iterate_rows(text, header), MAX_ROW_COUNT + 1))
     if len(rows) > MAX_ROW_COUNT:
@@ -54,10 +55,6 @@ def read_table(content: bytes) -> tuple[Header, list[TableRow]]:
 def find_header(text: str) -> Header:
     if not text.strip():
         raise UnreadableFileError("This file is empty.")
-    if "\0" in text[:MAX_HEADER_LENGTH]:
-        raise UnreadableFileError(
-            "This isn't a UTF-8 text file. In your spreadsheet app, save it as “CSV UTF-8”."
-        )
 
     lines = islice(io.StringIO(text, newline=""), MAX_HEADER_LINE_NUMBER)
     candidates = [
@@ -70,6 +67,10 @@ def find_header(text: str) -> Header:
         for candidate in candidates
         if {*TITLE_COLUMNS, *ISBN_COLUMNS}.intersection(candidate.column_names)
     ]
+    if not headers and "\0" in text[:MAX_HEADER_LENGTH]:
+        raise UnreadableFileError(
+            "This isn't a UTF-8 text file. In your spreadsheet app, save it as “CSV UTF-8”."
+        )
     if not headers:
         raise UnreadableFileError(
             "This file has no column named Title or ISBN. "

@@ -148,6 +148,12 @@ def test_invalid_bytes_in_a_title_fail_that_row():
     assert [row.error for row in rows] == ["invalid_encoding", ""]
 
 
+def test_replacement_character_written_by_the_source_is_kept():
+    [row] = parse_rows("Title\nF\ufffdr Elise")
+
+    assert (row.title, row.error) == ("F\ufffdr Elise", "")
+
+
 def test_unquoted_delimiter_fails_that_row():
     [row] = parse_rows("Title,Author\nEat, Pray, Love,Elizabeth Gilbert")
 

@@ -25,6 +25,12 @@ def test_unreadable_file_is_refused_with_its_cause(api_client, content, cause):
     assert cause in response.json()["fields"]["file"][0]
 
 
+def test_nul_and_invalid_bytes_in_cells_are_stored_as_text(api_client):
+    response = upload_file(api_client, b"Title,Shelfhop Shelf,Note\nEm\0ma,re\xffad,a\0\xff")
+
+    assert response.json()["shelves"][0]["name"] == "re\ufffdad"
+
+
 def test_file_at_the_row_limit_is_accepted(api_client):
     response = upload_file(api_client, "Title\n" + "Emma\n" * 20_000)
 

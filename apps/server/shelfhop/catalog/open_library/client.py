@@ -1,3 +1,4 @@
+import json
 import time
 from collections.abc import Mapping
 from http import HTTPStatus
@@ -33,8 +34,8 @@ class OpenLibraryClient:
         if response is None:
             return None
         try:
-            serializer = serializer_class(data=response.json())
-        except requests.JSONDecodeError as error:
+            serializer = serializer_class(data=json.loads(response.content))
+        except ValueError as error:
             raise CatalogProviderError(f"The body of {path} is not JSON.") from error
         if not serializer.is_valid():
             raise CatalogProviderError(f"The body of {path} is invalid: {serializer.errors}")

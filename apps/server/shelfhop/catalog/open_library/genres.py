@@ -14,7 +14,7 @@ MIN_HIT_RATIO = 0.4
 # Patterns match whole words of a normalized subject.
 FICTION_PATTERNS = {
     Genre.SCIENCE_FICTION: r"science fiction|sci fi|ciencia ficcion|dystopi\w+|space opera",
-    Genre.FANTASY: r"fantasy|fantasia|magic|wizards|dragons|imaginary place",
+    Genre.FANTASY: r"(?<!science fiction )fantasy|fantasia|magic|wizards|dragons|imaginary place",
     Genre.MYSTERY: r"myster(?:y|ies)|detectives?|private investigators|policiaca|policier",
     Genre.THRILLER: r"thrillers?|suspense|espionage|spy stories",
     Genre.HORROR: r"horror|ghost stories|vampires|gothic",
