@@ -12,7 +12,20 @@ function rewriteRequestUrl(url) {
     : url;
 }
 
+// A debug build loads from Metro only if /status answers. `npm run dev` starts Metro without
+// `react-native start`, which provides that route but also downloads DevTools.
+function addStatusRoute(metroMiddleware) {
+  return (request, response, next) => {
+    if (request.url !== '/status') {
+      metroMiddleware(request, response, next);
+      return;
+    }
+    response.setHeader('X-React-Native-Project-Root', encodeURI(__dirname));
+    response.end('packager-status:running');
+  };
+}
+
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   watchFolders: [path.join(__dirname, '../../node_modules')],
-  server: { rewriteRequestUrl },
+  server: { rewriteRequestUrl, enhanceMiddleware: addStatusRoute },
 });

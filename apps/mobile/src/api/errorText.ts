@@ -7,23 +7,19 @@ import { accountsErrorTexts } from './errorTexts/accounts';
 import { chatErrorTexts } from './errorTexts/chat';
 import { commonErrorTexts } from './errorTexts/common';
 import { communitiesErrorTexts } from './errorTexts/communities';
-import { discoveryErrorTexts } from './errorTexts/discovery';
 import { libraryErrorTexts } from './errorTexts/library';
-import { moderationErrorTexts } from './errorTexts/moderation';
-import { transfersErrorTexts } from './errorTexts/transfers';
-import type { ErrorTexts } from './errorTexts/types';
+import type { ErrorCode } from './generated';
 
 const FALLBACK_TEXT = 'Something went wrong. Try again.';
 
-const ERROR_TEXTS: ErrorTexts = {
+const ERROR_TEXTS: Record<ErrorCode, string> = {
+  malformed_request: FALLBACK_TEXT,
+  method_not_allowed: FALLBACK_TEXT,
   ...commonErrorTexts,
   ...accountsErrorTexts,
   ...libraryErrorTexts,
-  ...transfersErrorTexts,
-  ...discoveryErrorTexts,
   ...chatErrorTexts,
   ...communitiesErrorTexts,
-  ...moderationErrorTexts,
 };
 
 function getConnectionErrorText(error: unknown): string {
@@ -58,5 +54,6 @@ export function getErrorText(error: unknown): string {
     return `Too many tries. Try again in ${formatDelay(response.retry_after_seconds)}.`;
   }
   const [firstFieldText] = Object.values(response.fields ?? {}).flat();
+  // A newer server can send a code that this build does not know.
   return firstFieldText ?? ERROR_TEXTS[response.code] ?? FALLBACK_TEXT;
 }

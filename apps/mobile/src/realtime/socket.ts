@@ -51,7 +51,7 @@ export function openSocket({ serverUrl, onConnect, onConnectionError }: SocketOp
     useIsSocketConnected.setState(false);
     // socket.io reconnects by itself after a network failure, but not after the server's refusal.
     if (!newSocket.active) {
-      const delayMs = refusalCount === 0 ? 0 : getBackoffDelay(refusalCount);
+      const delayMs = getBackoffDelay(refusalCount);
       refusalCount += 1;
       clearTimeout(reconnectTimer);
       reconnectTimer = setTimeout(() => void reconnectWithValidToken(), delayMs);

@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { notifyManager } from '@tanstack/react-query';
 import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { queryClient } from '@/api/queryClient';
 
@@ -32,6 +33,9 @@ export async function setAppState(appState: 'active' | 'background') {
   AppState.currentState = appState;
   await act(async () => appStateListeners.forEach((listener) => listener(appState)));
 }
+
+// The bottom sheet logs many development-only warnings each time it opens.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // Generous, because a loaded machine is slow; a passing test never waits this long.
 configure({ asyncUtilTimeout: 15_000 });

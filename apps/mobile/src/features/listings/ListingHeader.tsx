@@ -52,7 +52,7 @@ export function ListingHeader({ listing }: { listing: Listing }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.lg },
-  details: { flex: 1, gap: 6 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  details: { flex: 1, alignSelf: 'flex-end', gap: 6 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

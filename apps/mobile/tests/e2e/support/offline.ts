@@ -12,6 +12,8 @@ export async function restartOffline(page: Page) {
   await page.route(`${PREVIEW_URL}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
+  // Chromium treats a fulfilled page as a public one, which may not reach a loopback server.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
   await page.goto('/');
 }

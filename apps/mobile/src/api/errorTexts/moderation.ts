@@ -1,3 +1,0 @@
-import type { ErrorTexts } from './types';
-
-export const moderationErrorTexts = {} satisfies ErrorTexts;

@@ -1,3 +1,0 @@
-import type { ErrorTexts } from './types';
-
-export const transfersErrorTexts = {} satisfies ErrorTexts;
