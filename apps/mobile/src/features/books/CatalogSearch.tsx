@@ -84,6 +84,7 @@ export function CatalogSearch({ initialText, onSelect, onEnterManually }: Catalo
             variant="secondary"
             size="medium"
             onPress={() => onEnterManually(searchText)}
+            style={styles.manualButton}
           />
         )}
       </ScrollView>
@@ -94,4 +95,5 @@ export function CatalogSearch({ initialText, onSelect, onEnterManually }: Catalo
 const styles = StyleSheet.create({
   field: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
   results: { paddingHorizontal: spacing.gutter },
+  manualButton: { marginTop: spacing.sm },
 });
