@@ -2,11 +2,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import { isNotFoundError } from '../errors';
 import { type Book, lookupIsbn, type SearchCatalogResponse } from '../generated';
-import { getBookOptions, searchCatalogOptions } from '../generated/@tanstack/react-query.gen';
-
-export function useBook(bookId: string): UseQueryResult<Book> {
-  return useQuery(getBookOptions({ path: { book_id: bookId } }));
-}
+import { searchCatalogOptions } from '../generated/@tanstack/react-query.gen';
 
 export function useCatalogSearch(text: string): UseQueryResult<SearchCatalogResponse> {
   return useQuery({

@@ -6,13 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import {
-  type LibraryCounts,
-  type LibraryItem,
-  type LibraryItemKind,
-  listLibraryItems,
-} from '../generated';
-import { getLibraryCountsOptions } from '../generated/@tanstack/react-query.gen';
+import { type LibraryItem, type LibraryItemKind, listLibraryItems } from '../generated';
 import { persistedQuery } from '../persistedQuery';
 import { queryClient } from '../queryClient';
 
@@ -69,10 +63,6 @@ export function useLibrarySync(): void {
     queries: LIBRARY_KINDS.map((kind) => ({ ...buildItemsOptions(kind), refetchOnMount: true })),
     combine: () => null,
   });
-}
-
-export function useLibraryCounts(): UseQueryResult<LibraryCounts> {
-  return useQuery({ ...getLibraryCountsOptions(), ...persistedQuery });
 }
 
 export function invalidateLibrary(kind?: LibraryItemKind): void {
