@@ -153,7 +153,7 @@ REDIS_URL = env.str("REDIS_URL")
 # Prefixes every key, queue and channel. Redis publishes across database numbers, so two
 # environments on one Redis server need different prefixes.
 REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", "shelfhop")
-REDIS_TIMEOUTS = {"socket_timeout": 1, "socket_connect_timeout": 1}
+REDIS_TIMEOUTS: dict[str, Any] = {"socket_timeout": 1, "socket_connect_timeout": 1}
 
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:", **REDIS_TIMEOUTS}

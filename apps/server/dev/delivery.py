@@ -19,7 +19,8 @@ logger = structlog.get_logger("shelfhop.dev")
 def record_delivery(*, recipient: str, text: str) -> None:
     logger.info("delivery", recipient=recipient, text=text)
     key = build_redis_key("deliveries", recipient)
-    get_redis().pipeline().lpush(key, text).expire(key, RETENTION_SECONDS).execute()
+    get_redis().lpush(key, text)
+    get_redis().expire(key, RETENTION_SECONDS)
 
 
 def list_deliveries(recipient: str) -> list[str]:

@@ -13,6 +13,7 @@ from loadtest.environment import PROXY_HEADERS
 
 RETRY_DELAY_SECONDS = 0.3
 TIMEOUT_SECONDS = 15
+ACKNOWLEDGEMENT_TIMEOUT_SECONDS = 5
 
 
 @dataclass
@@ -44,7 +45,9 @@ class SoakClient:
         while True:
             try:
                 socket = await self.connect()
-                acknowledgement = await socket.call("message:send", payload, timeout=3)
+                acknowledgement = await socket.call(
+                    "message:send", payload, timeout=ACKNOWLEDGEMENT_TIMEOUT_SECONDS
+                )
             except socketio.exceptions.SocketIOError:
                 await self.wait_before_retry()
                 continue

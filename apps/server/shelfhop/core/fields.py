@@ -19,7 +19,7 @@ class EnumFieldExtension(OpenApiSerializerFieldExtension):  # type: ignore[no-un
 
     def map_serializer_field(self, auto_schema: Any, direction: str) -> Any:
         enum = self.target.enum
-        component = ResolvedComponent(
+        component = ResolvedComponent(  # type: ignore[no-untyped-call]
             name=enum.__qualname__.replace(".", ""),
             type=ResolvedComponent.SCHEMA,
             schema={"type": "string", "enum": enum.values},

@@ -9,6 +9,6 @@ ps pt qu rm rn ro ru rw sa sc sd se sg si sk sl sm sn so sq sr ss st su sv sw ta
 tl tn to tr ts tt tw ty ug uk ur uz ve vi vo wa wo xh yi yo za zh zu
 """
 
-Language: type[TextChoices] = TextChoices(  # type: ignore[assignment, call-overload]
+Language: type[TextChoices] = TextChoices(  # type: ignore[call-overload]
     "Language", {code.upper(): code for code in ISO_639_1_CODES.split()}
 )

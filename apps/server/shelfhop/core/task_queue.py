@@ -14,7 +14,7 @@ def enqueue_task(task: "Task[Any, Any]", **task_kwargs: Any) -> None:
     def send_task() -> None:
         try:
             # kwargsrepr keeps codes and message text out of the worker's log.
-            task.apply_async(kwargs=task_kwargs, kwargsrepr="{...}")
+            task.apply_async(kwargs=task_kwargs, kwargsrepr="{...}")  # type: ignore[call-arg]
         except OperationalError:
             logger.warning("task_dropped", task_name=task.name)
 
