@@ -103,7 +103,16 @@ def list_board_posts(*, user: User, community_id: UUID, kind: str | None) -> Que
 def list_community_listings(*, user: User, community_id: UUID, text: str) -> QuerySet[LibraryItem]:
     community = get_joined_community(user=user, community_id=community_id)
     member_ids = community.memberships.filter_active().values("user")
-    items = LibraryItem.objects.visible_to(user).filter(
-        LISTED, SearchText.parse(text).build_filter(), owner__in=member_ids
+    items = (
+        LibraryItem.objects.visible_to(user)
+        .filter(LISTED, owner__in=member_ids)
+        .select_related("book", "owner")
     )
-    return items.select_related("book", "owner").order_by("-created_at", "-id")
+    if not text:
+        return items.order_by("-created_at", "-id")
+    # Ordered by age, a rare text would make PostgreSQL walk every listing on the server.
+    return (
+        items.filter(SearchText.parse(text).build_filter())
+        .annotate(title=F("book__title"))
+        .order_by("title", "id")
+    )

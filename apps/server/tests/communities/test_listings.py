@@ -40,3 +40,17 @@ def test_list_query_count_is_constant(
         response = api_client.get(f"{community_url}/{path}")
 
     assert len(get_result_ids(response)) >= 3
+
+
+def test_search_results_are_paged_by_title(api_client, community, community_url):
+    items = [
+        OfferedItemFactory(owner=community.admin, book__title=f"Saga {index:02}")
+        for index in range(21)
+    ]
+    url = f"{community_url}/listings"
+
+    first_page = api_client.get(url, {"text": "saga"})
+    second_page = api_client.get(url, {"text": "saga", "cursor": first_page.json()["next_cursor"]})
+
+    item_ids = get_result_ids(first_page) + get_result_ids(second_page)
+    assert item_ids == [str(item.id) for item in items]

@@ -5,7 +5,6 @@ import { invalidateCommunity } from '@/api/hooks/communities';
 import { PaginatedList } from '@/components/PaginatedList';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { getCoverArt } from '@/theme/coverArt';
 import { spacing } from '@/theme/metrics';
 
 import { CommunityHeader } from './CommunityHeader';
@@ -42,7 +41,6 @@ export function CommunityTabs({ community, tab, onTabChange }: CommunityTabsProp
     <ScreenLayout
       variant="pushed"
       actions={<CommunityMenu community={community} />}
-      backdropColor={getCoverArt(community.id).palette.background}
       footer={footer}
     >
       <PaginatedList<TabRow>

@@ -7,6 +7,7 @@ import { useCreateThreadPost } from '@/api/hooks/threads';
 import { Composer } from '@/components/Composer';
 import { IconButton } from '@/components/IconButton';
 import { showToast } from '@/components/toast';
+import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
 
 const MAX_POST_LENGTH = 1000;
 
@@ -18,6 +19,8 @@ interface ThreadComposerProps {
 export function ThreadComposer({ bookId, onSending }: ThreadComposerProps) {
   const { mutateAsync: createPost } = useCreateThreadPost(bookId);
   const [isSpoiler, setIsSpoiler] = useState(false);
+  const [hasDraft, setHasDraft] = useState(false);
+  useUnsavedChangesGuard(hasDraft);
 
   async function sendPost(text: string) {
     onSending();
@@ -37,6 +40,7 @@ export function ThreadComposer({ bookId, onSending }: ThreadComposerProps) {
       placeholder={isSpoiler ? 'Write a spoiler' : 'Join the discussion'}
       maxLength={MAX_POST_LENGTH}
       onSend={sendPost}
+      onTextChange={(text) => setHasDraft(text.trim() !== '')}
       leading={
         <IconButton
           icon={EyeOff}
