@@ -30,7 +30,7 @@ export function CameraNotice({ status, onRequestPermission }: CameraNoticeProps)
         <EmptyState
           icon={CameraOff}
           title="Camera access is off"
-          message="Allow the camera in your phone's settings to scan, or type the ISBN below."
+          message="Allow the camera in your phone's settings to scan, or type the ISBN."
           secondaryAction={{
             label: 'Open settings',
             icon: Settings,

@@ -14,11 +14,11 @@ interface ManualEntryProps {
   notice: ReactNode;
   /** For the small area above the batch's list. */
   isFormFirst: boolean;
-  feedbackText?: string;
+  warning?: string;
   onSubmit: (isbn: string) => void;
 }
 
-export function ManualEntry({ notice, isFormFirst, feedbackText, onSubmit }: ManualEntryProps) {
+export function ManualEntry({ notice, isFormFirst, warning, onSubmit }: ManualEntryProps) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
@@ -27,9 +27,9 @@ export function ManualEntry({ notice, isFormFirst, feedbackText, onSubmit }: Man
     >
       {!isFormFirst && notice}
       <IsbnForm onSubmit={onSubmit} />
-      {feedbackText ? (
+      {warning ? (
         <Text variant="caption" align="center">
-          {feedbackText}
+          {warning}
         </Text>
       ) : null}
       {isFormFirst && notice}
@@ -38,5 +38,10 @@ export function ManualEntry({ notice, isFormFirst, feedbackText, onSubmit }: Man
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl },
+  content: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.xxl,
+  },
 });

@@ -101,7 +101,7 @@ export function Scanner({ store, initialMode, onSingleScan }: ScannerProps) {
             <ManualEntry
               notice={<CameraNotice status={status} onRequestPermission={requestPermission} />}
               isFormFirst={hasTray}
-              feedbackText={feedback?.text}
+              warning={feedback?.color === 'success' ? undefined : feedback?.text}
               onSubmit={submitIsbn}
             />
           )}
