@@ -1,7 +1,9 @@
 """Maya's chats, with an exchange in each state, and everyone's completed and rated swaps."""
 
 import random
+from collections import Counter
 from datetime import timedelta
+from itertools import cycle
 
 from django.utils import timezone
 
@@ -14,9 +16,7 @@ from shelfhop.exchanges.services.ratings import create_rating
 
 SATURDAY = 5
 NATIONAL_LIBRARY_PIN = {"lat": -34.9022, "lng": -56.1778}
-PAST_SWAP_COUNT = 33
-# These users take part in more swaps, so that their profiles are well filled.
-FREQUENT_USER_NAMES = ["ana", "tom", "ana", "mei", "maya", "ana", "tom", "luis", "maya", "ravi", "ida"]
+PAST_SWAP_COUNTS = {"ana": 9, "tom": 6, "mei": 5, "luis": 4, "maya": 4, "ravi": 3, "ida": 2}
 RATINGS = [
     (5, "On time, and the book is just as described."),
     (5, "Muy amable. El libro estaba impecable."),
@@ -40,11 +40,11 @@ def seed_chat(users: SeedUsers) -> None:
 
 def seed_past_swaps(users: SeedUsers, books: list[Book]) -> None:
     generator = random.Random("swaps")
-    other_names = [name for name in users if name not in FREQUENT_USER_NAMES]
+    other_names = [name for name in users if name not in PAST_SWAP_COUNTS]
+    proposer_names = Counter(PAST_SWAP_COUNTS).elements()
 
-    for index in range(PAST_SWAP_COUNT):
-        proposer = users[FREQUENT_USER_NAMES[index % len(FREQUENT_USER_NAMES)]]
-        receiver = users[other_names[index % len(other_names)]]
+    for index, names in enumerate(zip(proposer_names, cycle(other_names))):
+        proposer, receiver = (users[name] for name in names)
         with start_chat(proposer, receiver, age=timedelta(days=85 - index)) as chat:
             exchange_id = chat.complete_swap(*generator.sample(books, 2))
             for user in chat.users:

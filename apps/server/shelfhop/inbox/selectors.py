@@ -62,10 +62,11 @@ def build_conversation_rows(
 ) -> list[ConversationRow]:
     conversation_ids = [participant.conversation_id for participant in participants]
     exchanges = get_active_exchanges(user=user, conversation_ids=conversation_ids)
-    # With no block among these peers the filter is empty, and Django sends no query.
     blocked_peer_ids = user.blocked_user_ids & {participant.peer_id for participant in participants}
-    own_blocks = Block.objects.filter(blocker=user, blocked_id__in=blocked_peer_ids)
-    own_blocked_ids = set(own_blocks.values_list("blocked_id", flat=True))
+    own_blocked_ids: set[UUID] = set()
+    if blocked_peer_ids:
+        own_blocks = Block.objects.filter(blocker=user, blocked_id__in=blocked_peer_ids)
+        own_blocked_ids.update(own_blocks.values_list("blocked_id", flat=True))
 
     def get_status(peer: User) -> ConversationStatus:
         if peer.id in own_blocked_ids:

@@ -7,11 +7,9 @@ import { useExchanges } from '@/api/hooks/exchanges';
 import { useMessages } from '@/api/hooks/messages';
 import { useCurrentUserId } from '@/auth/sessionStore';
 import { EmptyState } from '@/components/EmptyState';
-import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryStateView } from '@/components/QueryStateView';
 import { ScreenLayout } from '@/components/ScreenLayout';
-import { ExchangeProgressHeader } from '@/features/exchanges/ExchangeProgressHeader';
-import { isExchangeAgreed, isExchangeOpen } from '@/features/exchanges/exchangeRules';
+import { isExchangeOpen } from '@/features/exchanges/exchangeRules';
 import type { ProposalPrefill } from '@/features/exchanges/proposals/proposalDraft';
 import { SuggestedProposal } from '@/features/exchanges/proposals/SuggestedProposal';
 import { useRatingPrompt } from '@/features/ratings/useRatingPrompt';
@@ -23,6 +21,7 @@ import { ChatHeader } from './ChatHeader';
 import { ChatMenu } from './ChatMenu';
 import { ChatSkeleton } from './ChatSkeleton';
 import { getPeerName } from './chatText';
+import { ChatToolbar } from './ChatToolbar';
 import { ClosedChatNotice } from './ClosedChatNotice';
 import { messageOutbox } from './messageOutbox';
 import { MessageTimeline, type TimelineRef } from './MessageTimeline';
@@ -55,7 +54,6 @@ export function ChatContent({ conversation, prefill }: ChatContentProps) {
   useRatingPrompt(exchanges);
   useNotificationSuppression(conversation.id);
 
-  const agreedExchanges = exchanges.filter(isExchangeAgreed);
   const footer = (
     <>
       {prefill && (
@@ -79,12 +77,7 @@ export function ChatContent({ conversation, prefill }: ChatContentProps) {
       variant="pushed"
       headerContent={<ChatHeader conversation={conversation} />}
       actions={!conversation.peer.is_deleted && <ChatMenu conversation={conversation} />}
-      toolbar={
-        <>
-          <OfflineBanner message="Messages are sent when you're back." />
-          <ExchangeProgressHeader exchanges={agreedExchanges} peer={conversation.peer} />
-        </>
-      }
+      toolbar={<ChatToolbar exchanges={exchanges} peer={conversation.peer} />}
       footer={
         conversation.status === 'open' ? footer : <ClosedChatNotice conversation={conversation} />
       }

@@ -18,9 +18,14 @@ interface ExchangeProgressHeaderProps {
   /** The conversation's agreed exchanges, newest first. */
   exchanges: Exchange[];
   peer: Peer;
+  isCompact: boolean;
 }
 
-export function ExchangeProgressHeader({ exchanges, peer }: ExchangeProgressHeaderProps) {
+export function ExchangeProgressHeader({
+  exchanges,
+  peer,
+  isCompact,
+}: ExchangeProgressHeaderProps) {
   const userId = useCurrentUserId();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [latestExchange, ...otherExchanges] = exchanges;
@@ -46,7 +51,7 @@ export function ExchangeProgressHeader({ exchanges, peer }: ExchangeProgressHead
               : undefined
           }
         />
-        <ExchangeProgress exchange={latestExchange} />
+        {!isCompact && <ExchangeProgress exchange={latestExchange} />}
       </Card>
       <Sheet isOpen={isSheetOpen} onClose={closeSheet} title={`With ${peer.display_name}`}>
         {exchanges.map((exchange) => (
