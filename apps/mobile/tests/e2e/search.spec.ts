@@ -21,6 +21,15 @@ async function selectFilterValue(page: Page, filterLabel: string, valueLabel: st
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+async function dragMapEast(page: Page) {
+  const map = page.getByTestId('map').filter({ visible: true });
+  await map.hover({ position: { x: 40, y: 60 } });
+  const { x, y } = (await map.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + 160, y + 60, { steps: 8 });
+  await page.mouse.up();
+}
+
 /** FlashList reuses its elements, so only their positions give the order on screen. */
 function listRowTexts(page: Page, author: string) {
   return page
@@ -90,17 +99,14 @@ test('a map cluster leads to a listing, a proposal and a pinned meeting', async 
   await test.step('pin the meeting', async () => {
     await pressButton(page, 'Set meeting');
     await page.getByRole('textbox', { name: 'Place' }).fill('National Library');
-    await page
-      .getByRole('dialog')
-      .getByTestId('map')
-      .click({ position: { x: 60, y: 40 } });
+    await dragMapEast(page);
     await pressButton(page, 'Send meeting');
   });
 
   await expect(page.getByLabel('Map of National Library')).toBeVisible();
   const path = `/exchanges?conversation_id=${exchange.conversation_id}`;
   const { pin } = (await callApi(owner, 'GET', path)).results[0].meeting;
-  // The tap moved the pin west of both users.
+  // The pin stays centred, so it moved west.
   expect(pin.lng).toBeLessThan(-56.18);
   expect(pin.lat).toBeCloseTo(-34.9, 1);
 });
