@@ -50,7 +50,7 @@ class CommunityDetailSerializer(CommunitySerializer):
         if community.membership_state != Membership.State.ACTIVE:
             return []
         members = list_preview_members(user=self.context["viewer"], community=community)
-        return UserIdentitySerializer(members, many=True).data
+        return [UserIdentitySerializer(member).data for member in members]
 
 
 class CommunityInputSerializer(serializers.Serializer[Any]):

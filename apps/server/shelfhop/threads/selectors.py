@@ -19,7 +19,7 @@ class Thread:
 
 
 def get_thread_key(*, user: User, book_id: UUID) -> ThreadKey:
-    work_id = get_object_or_404(Book.objects.values_list("work_id", flat=True), id=book_id)
+    work_id = Book.objects.values_list("work_id", flat=True).get(id=book_id)
     return ThreadKey(user.city_id, work_id)
 
 

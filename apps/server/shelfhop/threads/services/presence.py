@@ -47,7 +47,7 @@ def mark_live(thread_key: ThreadKey, *, user: User) -> None:
 def rebuild_presence() -> None:
     """Derive every row again, after items were loaded without the library's services."""
     items = select_reading_items().filter(is_shared=True)
-    rows = list(items.values_list("owner_id", "city_id", "work_id", "book_id", named=True))
+    rows = items.values_list("owner_id", "city_id", "work_id", "book_id", named=True)
     user_counts = Counter(ThreadKey(row.city_id, row.work_id) for row in rows)
     book_ids_by_key = {ThreadKey(row.city_id, row.work_id): row.book_id for row in rows}
 
