@@ -2,7 +2,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { VerticalFade } from './VerticalFade';
 
-// Low enough that text keeps its contrast over the lightest and the darkest cover palette.
+// Low enough that text keeps its contrast over every palette's backdrop.
 const TOP_OPACITY = { dark: 0.42, light: 0.22 };
 
 interface GradientBackdropProps {

@@ -68,7 +68,7 @@ export function ThreadContent({ thread }: { thread: Thread }) {
     <ScreenLayout
       variant="pushed"
       title="Discussion"
-      backdropColor={getCoverArt(book.work_id).palette.background}
+      backdropColor={getCoverArt(book.work_id).palette.backdrop}
       toolbar={!isOnline && <OfflineBanner message="You can post when you're back online." />}
       footer={<ThreadComposer bookId={book.id} onSending={follower.followNextPost} />}
     >

@@ -25,7 +25,7 @@ export function ListingDetailScreen({ route }: RootScreenProps<'ListingDetail'>)
       variant="pushed"
       isScrollable
       onRefresh={detailQuery.refetch}
-      backdropColor={book && getCoverArt(book.work_id).palette.background}
+      backdropColor={book && getCoverArt(book.work_id).palette.backdrop}
       actions={
         book && (
           <OptionsButton
