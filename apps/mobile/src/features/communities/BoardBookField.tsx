@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BoardPostKind, Book } from '@/api/generated';
 import { useStoredLibraryItems } from '@/api/hooks/library';
 import { Button } from '@/components/Button';
-import { CoverRail } from '@/components/CoverRail';
+import { CoverCarousel } from '@/components/CoverCarousel';
 import { Field } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -57,7 +57,7 @@ export function BoardBookField({ postKind, book, onChange }: BoardBookFieldProps
       {!book && suggestions.length > 0 && (
         <View style={styles.suggestions}>
           <SectionHeader title={title} />
-          <CoverRail items={suggestions} />
+          <CoverCarousel items={suggestions} />
         </View>
       )}
       <BookPickerSheet

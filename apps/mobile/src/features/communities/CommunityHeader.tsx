@@ -71,7 +71,9 @@ export function CommunityHeader({ community }: { community: CommunityDetail }) {
             style={styles.members}
           >
             {community.preview_members.map((member) => (
-              <UserAvatar key={member.id} user={member} size={28} isPressable={false} />
+              <View key={member.id} style={styles.avatar}>
+                <UserAvatar user={member} size={28} isPressable={false} />
+              </View>
             ))}
             <Text variant="control" color="accentText" style={styles.memberCount}>
               {formatMemberCount(community)}
@@ -111,6 +113,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  members: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 2 },
-  memberCount: { marginLeft: spacing.sm },
+  members: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
+  avatar: { marginRight: -spacing.xs },
+  memberCount: { marginLeft: spacing.md },
 });

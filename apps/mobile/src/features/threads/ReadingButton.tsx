@@ -12,7 +12,8 @@ import { showToast } from '@/components/toast';
 import { removeLibraryItem } from '@/features/library/libraryActions';
 import type { LocalItem } from '@/features/library/localItems';
 import { useOwnItem } from '@/features/library/useLibrary';
-import { showStorageErrorToast, useSaveLibraryItem } from '@/features/library/useSaveLibraryItem';
+import { useSaveLibraryItem } from '@/features/library/useSaveLibraryItem';
+import { showStorageErrorToast } from '@/outbox/showStorageErrorToast';
 
 const LABEL = "I'm reading this";
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useReadingNow } from '@/api/hooks/threads';
-import { CoverRail } from '@/components/CoverRail';
+import { CoverCarousel } from '@/components/CoverCarousel';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
@@ -48,7 +48,7 @@ export function ReadingNowRail() {
         title={TITLE}
         action={{ label: 'See all', onPress: () => navigation.navigate('ReadingNow') }}
       />
-      <CoverRail
+      <CoverCarousel
         items={threads.map(({ book, reading_count: readingCount }) => ({
           key: book.work_id,
           label: `${book.title}, ${readingCount} reading`,

@@ -12,7 +12,7 @@ export function ReadingNowScreen({ navigation }: RootScreenProps<'ReadingNow'>) 
   const readingNowQuery = useReadingNow();
 
   return (
-    <ScreenLayout variant="pushed" title="Reading now near you">
+    <ScreenLayout variant="pushed" title="Reading now">
       <PaginatedList
         query={readingNowQuery}
         keyExtractor={(thread) => thread.book.work_id}

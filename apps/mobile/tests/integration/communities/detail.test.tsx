@@ -5,10 +5,9 @@ import { socketServer } from '@tests/fakes/socketServer';
 import { buildListing } from '@tests/fixtures/books';
 import { buildBoardPost, buildCommunity } from '@tests/fixtures/communities';
 import { buildMe, buildUserSummary } from '@tests/fixtures/users';
+import { pressButton, pressByRole } from '@tests/support/controls';
 import { getCurrentRoute, renderScreen } from '@tests/support/render';
 import { buildPage, mockApi, respondWithError } from '@tests/support/server';
-
-import { press } from './press';
 
 async function renderCommunity(overrides = {}, posts = [buildBoardPost()]) {
   const community = buildCommunity(overrides);
@@ -32,7 +31,7 @@ test('joining an open community shows the board', async () => {
     Object.assign(community, { membership_state: 'active' }),
   );
 
-  await press('Join');
+  await pressButton('Join');
 
   expect(await screen.findByText('Any edition will do.')).toBeOnTheScreen();
 });
@@ -68,7 +67,7 @@ test('a deleted community is reported as unavailable', async () => {
 test('the invitation carries the deep link', async () => {
   const { community, deviceServices } = await renderCommunity();
 
-  await press('Share invitation');
+  await pressButton('Share invitation');
 
   expect(deviceServices.shareText).toHaveBeenCalledWith(
     expect.stringContaining(`shelfhop://communities/${community.id}`),
@@ -78,7 +77,7 @@ test('the invitation carries the deep link', async () => {
 test('the board filter requests one kind', async () => {
   const { boardRequests } = await renderCommunity();
 
-  await press('Have', 'radio');
+  await pressByRole('radio', 'Have');
 
   await waitFor(() => expect(boardRequests.at(-1)?.query.get('kind')).toBe('have'));
 });
@@ -87,7 +86,7 @@ test('Message on a post opens the chat with its author', async () => {
   const post = buildBoardPost();
   const { onNavigate } = await renderCommunity({}, [post]);
 
-  await press('Message Ana Ruiz');
+  await pressButton('Message Ana Ruiz');
 
   expect(onNavigate).toHaveBeenCalledWith('Chat', { userId: post.author.id });
 });
@@ -95,7 +94,7 @@ test('Message on a post opens the chat with its author', async () => {
 test("a member can report another user's post but not remove it", async () => {
   await renderCommunity();
 
-  await press("Options: Ana Ruiz's post");
+  await pressButton("Options: Ana Ruiz's post");
 
   expect(await screen.findByRole('button', { name: /^Report/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Remove post' })).toBeNull();
@@ -106,9 +105,9 @@ test('the admin removes a post after confirming', async () => {
   mockApi('delete', '/board-posts/:id', () => void posts.pop());
   await renderCommunity({ is_admin: true }, posts);
 
-  await press("Options: Ana Ruiz's post");
-  await press('Remove post');
-  await press('Remove');
+  await pressButton("Options: Ana Ruiz's post");
+  await pressButton('Remove post');
+  await pressButton('Remove');
 
   expect(await screen.findByText('The board is empty')).toBeOnTheScreen();
 });
@@ -123,7 +122,7 @@ test("the Books tab lists members' offers", async () => {
   mockApi('get', '/communities/:id/listings', buildPage([buildListing()]));
   await renderCommunity();
 
-  await press('Books', 'tab');
+  await pressByRole('tab', 'Books');
 
   expect(await screen.findByRole('button', { name: /The Great Gatsby/ })).toBeOnTheScreen();
 });
@@ -140,7 +139,7 @@ test('Top readers marks the current user', async () => {
   mockApi('get', '/communities/:id/ranking', buildPage(entries));
   await renderCommunity();
 
-  await press('Top readers', 'tab');
+  await pressByRole('tab', 'Top readers');
 
   expect(await screen.findByLabelText('Rank 1: Ana Ruiz, 9 swaps · 1 post')).toBeOnTheScreen();
   expect(await screen.findByText('You')).toBeOnTheScreen();
@@ -150,9 +149,9 @@ test('deleting the community leaves the screen', async () => {
   mockApi('delete', '/communities/:id');
   await renderCommunity({ is_admin: true });
 
-  await press('Community options');
-  await press('Delete community');
-  await press('Delete');
+  await pressButton('Community options');
+  await pressButton('Delete community');
+  await pressButton('Delete');
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
 });

@@ -3,11 +3,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CreateBoardPostScreen } from '@/screens/communities/CreateBoardPostScreen';
 import { CreateCommunityScreen } from '@/screens/communities/CreateCommunityScreen';
 import { buildCommunity } from '@tests/fixtures/communities';
+import { pressButton, pressByRole } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
 import { getCurrentRoute, renderScreen } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
-
-import { press } from './press';
 
 const POST_PARAMS = { communityId: 'community-id' };
 
@@ -19,7 +18,7 @@ test.each([
   await renderScreen(CreateCommunityScreen);
 
   fireEvent.changeText(screen.getByLabelText('Name'), name);
-  await press('Create');
+  await pressButton('Create');
 
   expect(await screen.findByText(expectedError)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue(name);
@@ -31,8 +30,8 @@ test("a community is created in the user's city and then opened", async () => {
   await renderScreen(CreateCommunityScreen, { screens: { CommunityDetail: () => null } });
 
   fireEvent.changeText(screen.getByLabelText('Name'), ' Night Owls ');
-  await press('By approval', 'radio');
-  await press('Create');
+  await pressByRole('radio', 'By approval');
+  await pressButton('Create');
 
   await waitFor(() => expect(getCurrentRoute()?.params).toEqual({ communityId: community.id }));
   expect(requests[0]?.body).toEqual({
@@ -51,7 +50,7 @@ test.each([
   await renderScreen(CreateBoardPostScreen, { params: POST_PARAMS });
 
   fireEvent.changeText(screen.getByLabelText('Your note'), text);
-  await press('Post');
+  await pressButton('Post');
 
   expect(await screen.findByText(expectedError)).toBeOnTheScreen();
   expect(screen.getByLabelText('Your note').props.value).toBe(text);
@@ -62,7 +61,7 @@ test('a refused post shows the reason and is kept', async () => {
   await renderScreen(CreateBoardPostScreen, { params: POST_PARAMS });
 
   fireEvent.changeText(screen.getByLabelText('Your note'), 'Any edition');
-  await press('Post');
+  await pressButton('Post');
 
   expect(await screen.findByText('Only members of this community can do that.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Your note')).toHaveDisplayValue('Any edition');
@@ -73,7 +72,7 @@ test('posting offline says so', async () => {
   await setOnline(false);
 
   fireEvent.changeText(screen.getByLabelText('Your note'), 'Any edition');
-  await press('Post');
+  await pressButton('Post');
 
   expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
 });
@@ -82,7 +81,7 @@ test('closing a form with typed text asks first', async () => {
   await renderScreen(CreateBoardPostScreen, { params: POST_PARAMS });
 
   fireEvent.changeText(screen.getByLabelText('Your note'), 'Any edition');
-  await press('Close');
+  await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

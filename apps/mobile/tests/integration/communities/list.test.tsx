@@ -2,10 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CommunityListScreen } from '@/screens/communities/CommunityListScreen';
 import { buildCommunity } from '@tests/fixtures/communities';
+import { pressButton } from '@tests/support/controls';
 import { renderScreen } from '@tests/support/render';
 import { buildPage, mockApi } from '@tests/support/server';
-
-import { press } from './press';
 
 function renderList(communitiesByScope) {
   mockApi('get', '/communities', ({ query }) =>
@@ -27,7 +26,7 @@ test("lists the user's communities and the others in the city", async () => {
 test('an empty city invites the user to start a community', async () => {
   const { onNavigate } = await renderList({});
 
-  await press('Start a community');
+  await pressButton('Start a community');
 
   expect(onNavigate).toHaveBeenCalledWith('CreateCommunity', undefined);
 });
@@ -36,7 +35,7 @@ test('a search without results offers to create that community', async () => {
   const { onNavigate } = await renderList({});
 
   fireEvent.changeText(screen.getByRole('searchbox'), 'Night Owls');
-  await press('Start this community');
+  await pressButton('Start this community');
 
   expect(onNavigate).toHaveBeenCalledWith('CreateCommunity', { name: 'Night Owls' });
 });

@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { CommunityMembersScreen } from '@/screens/communities/CommunityMembersScreen';
 import { buildCommunity, buildMember } from '@tests/fixtures/communities';
+import { pressButton } from '@tests/support/controls';
 import { renderScreen } from '@tests/support/render';
 import { buildPage, mockApi } from '@tests/support/server';
-
-import { press } from './press';
 
 async function renderMembers({ isAdmin = true, state = 'active' } = {}) {
   const community = buildCommunity({ is_admin: isAdmin });
@@ -19,7 +18,7 @@ async function renderMembers({ isAdmin = true, state = 'active' } = {}) {
 test('an ordinary member has no admin control', async () => {
   await renderMembers({ isAdmin: false });
 
-  await press('Options: Ana Ruiz');
+  await pressButton('Options: Ana Ruiz');
 
   expect(await screen.findByRole('button', { name: 'Message' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Remove from community' })).toBeNull();
@@ -50,7 +49,7 @@ test.each([
     const { userId } = await renderMembers({ state });
 
     for (const label of labels) {
-      await press(label);
+      await pressButton(label);
     }
 
     expect(await screen.findByText(expectedToast)).toBeOnTheScreen();
@@ -64,9 +63,9 @@ test('handing over the role removes the admin tabs', async () => {
     community.is_admin = false;
   });
 
-  await press('Options: Ana Ruiz');
-  await press('Make admin');
-  await press('Hand over');
+  await pressButton('Options: Ana Ruiz');
+  await pressButton('Make admin');
+  await pressButton('Hand over');
 
   expect(await screen.findByRole('heading', { name: 'Members' })).toBeOnTheScreen();
   expect(screen.queryByRole('tab')).toBeNull();

@@ -1,5 +1,0 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
-export async function press(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
