@@ -39,6 +39,10 @@ class UserAdmin(admin.ModelAdmin[User]):
     fields = (*readonly_fields, "is_staff", "groups")
     actions = ("suspend_users", "lift_suspension")
 
+    def get_readonly_fields(self, request: HttpRequest, obj: User | None = None) -> tuple[str, ...]:
+        # A moderator needs the change permission to suspend, and must not grant roles with it.
+        return self.readonly_fields if request.user.is_superuser else self.fields
+
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False
 

@@ -25,10 +25,6 @@ ID_NAMESPACE = UUID("6f1c1f0e-5b0a-4d0c-9a55-3f2f7f6d8b21")
 INSERT_BATCH_SIZE = 2000
 
 
-def get_work_id(book_data: BookData, *, creator_id: UUID | None) -> UUID:
-    return build_work(clean_book_data(book_data), creator_id=creator_id).id
-
-
 def store_provider_books(book_data_list: Sequence[BookData]) -> list[Book]:
     return store_books(book_data_list, source=Book.Source.PROVIDER, creator_id=None)
 

@@ -1,6 +1,7 @@
 """Stores covers, and completes typed and imported Books from the provider's record of the ISBN."""
 
 import io
+from collections.abc import Sequence
 from datetime import timedelta
 
 import structlog
@@ -83,3 +84,22 @@ def complete_user_book(book: Book, *, provider_book: Book | None) -> None:
     with transaction.atomic():
         book.save(update_fields=["cover_key", "language", "genres", "enrichment_due_at"])
         book_enriched.send(Book, book=book)
+
+
+def lock_incomplete_books(books: Sequence[Book]) -> None:
+    """Lock the `books` that await enrichment, and reload their language and genres.
+
+    Until the caller commits, `book_enriched` cannot reach the rows that it copies them into.
+    """
+    incomplete_books = [
+        book for book in books if book.source == Book.Source.USER and book.enrichment_due_at
+    ]
+    rows = (
+        Book.objects.select_for_update(no_key=True)
+        .filter(id__in={book.id for book in incomplete_books})
+        .order_by("id")
+        .values_list("id", "language", "genres")
+    )
+    values_by_id = {book_id: (language, genres) for book_id, language, genres in rows}
+    for book in incomplete_books:
+        book.language, book.genres = values_by_id[book.id]

@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from shelfhop.accounts.locks import lock_active_user
 from shelfhop.accounts.models import User
+from shelfhop.catalog.enrichment import lock_incomplete_books
 from shelfhop.catalog.models import Book
 from shelfhop.catalog.provider import BookData
 from shelfhop.catalog.services import create_user_books
@@ -45,9 +46,13 @@ def build_item(
 @transaction.atomic
 def create_items(*, owner: User, items: Sequence[LibraryItem]) -> None:
     """Insert `items`. The caller has locked `owner` and left out duplicates."""
-    if items:
-        LibraryItem.objects.bulk_create(items, INSERT_BATCH_SIZE)
-        items_saved.send(LibraryItem, owner=owner, items=items)
+    if not items:
+        return
+    lock_incomplete_books([item.book for item in items])
+    for item in items:
+        item.copy_derived_fields()
+    LibraryItem.objects.bulk_create(items, INSERT_BATCH_SIZE)
+    items_saved.send(LibraryItem, owner=owner, items=items)
 
 
 @transaction.atomic
@@ -91,6 +96,7 @@ def update_item(
     previous_item = get_own_item(owner=owner, item_id=item_id)
     item = copy(previous_item)
     book = resolve_book(book, owner=owner)
+    lock_incomplete_books([book])
     assign_item_fields(item, book=book, kind=kind, condition=condition, mode=mode, note=note)
 
     is_moved = (item.book_id, item.kind) != (previous_item.book_id, previous_item.kind)
@@ -113,11 +119,18 @@ def update_item(
 
 @transaction.atomic
 def remove_item(*, owner: User, item_id: UUID) -> None:
-    """Keep the row as gone: exchanges refer to it, and a replayed create must not restore it."""
     owner = lock_active_user(owner)
     item = LibraryItem.objects.filter(owner=owner, id=item_id).first()
     if item is None:
         raise NotFoundError
+    mark_item_gone(owner=owner, item=item)
+
+
+def mark_item_gone(*, owner: User, item: LibraryItem) -> None:
+    """The caller has locked `owner`, who may be suspended.
+
+    The row stays: exchanges refer to it, and a replayed create must not restore it.
+    """
     if item.status == LibraryItem.Status.GONE:
         return
 

@@ -2,7 +2,7 @@
 
 from typing import Any, cast
 
-from django.contrib import admin
+from django.contrib import admin, messages
 from django.db.models import Count, OuterRef, QuerySet, Subquery
 from django.http import HttpRequest
 from django.utils.text import Truncator
@@ -57,6 +57,9 @@ class ReportAdmin(admin.ModelAdmin[Report]):
 
     @admin.action(description="Restore: keep the content and show it again", permissions=["change"])
     def restore_content(self, request: HttpRequest, reports: QuerySet[Report]) -> None:
+        if reports.filter(status__in=[Report.Status.REMOVED, Report.Status.SUSPENDED]).exists():
+            self.message_user(request, "Removed content cannot be restored.", messages.ERROR)
+            return
         self.review_reports(request, reports, Report.Status.RESTORED)
 
     @admin.action(description="Remove the content", permissions=["change"])

@@ -54,7 +54,7 @@ def review_report(*, report: Report, reviewer: User, status: Report.Status) -> N
     if status == Report.Status.RESTORED:
         set_post_hidden(report, is_hidden=False)
     else:
-        remove_target(report)
+        remove_target(report, author=author)
     if status == Report.Status.SUSPENDED:
         set_suspension(user_id=author.id, is_suspended=True)
 

@@ -4,14 +4,14 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from shelfhop.accounts.models import User
-from shelfhop.accounts.services.profiles import set_profile_photo
+from shelfhop.accounts.services.profiles import replace_profile_photo
 from shelfhop.chat.models import Message
 from shelfhop.chat.services import remove_message
 from shelfhop.communities.models import BoardPost, Community
 from shelfhop.communities.services.communities import delete_community
 from shelfhop.core.images import get_image_url
 from shelfhop.library.models import LibraryItem
-from shelfhop.library.services import remove_item
+from shelfhop.library.services import mark_item_gone
 from shelfhop.moderation.models import Report
 from shelfhop.threads.models import ThreadPost
 
@@ -63,15 +63,14 @@ def set_post_hidden(report: Report, *, is_hidden: bool) -> None:
         post_model.objects.filter(id=report.target_id).update(is_hidden=is_hidden)
 
 
-def remove_target(report: Report) -> None:
-    """Remove the target if it still exists. For a user, that is the profile photo."""
+def remove_target(report: Report, *, author: User) -> None:
+    """Remove the target if it still exists; for a user, the profile photo. `author` is locked."""
     match report.target_type:
         case TargetType.USER:
-            for user in User.objects.filter(id=report.target_id, is_active=True):
-                set_profile_photo(user=user, image=None)
+            replace_profile_photo(user=author, image=None)
         case TargetType.LISTING:
             for item in LibraryItem.objects.filter(id=report.target_id):
-                remove_item(owner=item.owner, item_id=item.id)
+                mark_item_gone(owner=author, item=item)
         case TargetType.MESSAGE:
             for message in Message.objects.filter(id=report.target_id):
                 remove_message(message=message)

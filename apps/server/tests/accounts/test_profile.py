@@ -84,3 +84,9 @@ def test_removing_the_photo_deletes_its_files(api_client, media_root):
 
     assert response.json()["photo_url"] is None
     assert list(media_root.rglob("*.jpg")) == []
+
+
+def test_position_far_from_the_city_is_refused(api_client):
+    response = put_profile(api_client, position={"lat": 40.42, "lng": -3.7})
+
+    assert list(response.json()["fields"]) == ["position"]

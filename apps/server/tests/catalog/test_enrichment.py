@@ -10,6 +10,7 @@ from shelfhop.catalog.models import Book
 from shelfhop.catalog.provider import BookData, CatalogProviderError
 from shelfhop.catalog.services import create_user_books
 from shelfhop.catalog.tasks import enrich_books
+from shelfhop.library.services import build_item, create_items, update_item
 from tests.library.factories import OfferedItemFactory
 
 ISBN = "9780141441146"
@@ -33,9 +34,9 @@ def create_typed_book(user, **fields):
 
 
 def test_cover_of_a_looked_up_book_is_served_from_own_storage(api_client, settings):
-    book_id = api_client.get(f"/books/isbn/{ISBN}").json()["id"]
+    api_client.get(f"/books/isbn/{ISBN}")
 
-    cover_url = api_client.get(f"/books/{book_id}").json()["cover_url"]
+    cover_url = api_client.get(f"/books/isbn/{ISBN}").json()["cover_url"]
 
     assert (settings.MEDIA_ROOT / cover_url.removeprefix(settings.MEDIA_URL)).is_file()
 
@@ -102,3 +103,24 @@ def test_failing_cover_does_not_block_the_rest_of_its_batch(user, catalog_provid
 
     book_without_record.refresh_from_db()
     assert book_without_record.enrichment_due_at is None
+
+
+def test_item_built_before_the_enrichment_is_stored_with_its_result(user):
+    item = build_item(owner=user, book=create_typed_book(user), kind="wanted")
+    enrich_books()
+
+    create_items(owner=user, items=[item])
+
+    item.refresh_from_db()
+    assert (item.language, item.genres) == ("en", ["classics"])
+
+
+def test_edit_with_an_outdated_book_keeps_the_enrichment(user):
+    outdated_book = create_typed_book(user)
+    item = OfferedItemFactory(owner=user, book=outdated_book)
+    enrich_books()
+
+    update_item(owner=user, item_id=item.id, book=outdated_book, kind="offered", condition="worn")
+
+    item.refresh_from_db()
+    assert (item.language, item.genres) == ("en", ["classics"])

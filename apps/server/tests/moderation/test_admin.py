@@ -1,4 +1,5 @@
 import pytest
+from django.contrib.auth.models import Permission
 from django.test import Client
 
 from shelfhop.communities.models import Community
@@ -136,3 +137,44 @@ def test_review_erases_the_copy_of_a_deleted_author(review, post, other_client):
     review("restore_content")
 
     assert not Report.objects.exists()
+
+
+def test_suspending_an_author_removes_each_selected_listing(staff_client, api_client, other_user):
+    for item in OfferedItemFactory.create_batch(2, owner=other_user):
+        post_report(api_client, "listing", item.id)
+    report_ids = list(Report.objects.values_list("id", flat=True))
+
+    staff_client.post(QUEUE_PATH, {"action": "suspend_author", "_selected_action": report_ids})
+
+    assert list(other_user.library_items.values_list("status", flat=True)) == ["gone", "gone"]
+
+
+def test_remove_deletes_the_photo_of_a_suspended_user(review, api_client):
+    author = UserFactory(photo_key="profiles/reported", is_active=False)
+    post_report(api_client, "user", author.id)
+
+    review("remove_content")
+
+    author.refresh_from_db()
+    assert author.photo_key == ""
+
+
+def test_removed_content_is_not_recorded_as_restored(review, post):
+    report_as_new_users(post, user_count=1)
+    review("remove_content")
+
+    review("restore_content")
+
+    assert Report.objects.get().status == "removed"
+
+
+@pytest.mark.parametrize("is_superuser", [True, False])
+def test_only_a_superuser_grants_staff_access(client, user, is_superuser):
+    staff_user = UserFactory(is_staff=True, is_superuser=is_superuser)
+    staff_user.user_permissions.add(Permission.objects.get(codename="change_user"))
+    client.force_login(staff_user)
+
+    client.post(f"/admin/accounts/user/{user.id}/change/", {"is_staff": "on"})
+
+    user.refresh_from_db()
+    assert user.is_staff == is_superuser

@@ -6,9 +6,13 @@ from PIL.Image import Image
 from shelfhop.accounts.locks import lock_active_user
 from shelfhop.accounts.models import User
 from shelfhop.accounts.signals import profile_updated
-from shelfhop.cities.geometry import round_to_cell
+from shelfhop.cities.geometry import compute_distance_km, round_to_cell
 from shelfhop.cities.registry import get_city
+from shelfhop.core.errors import InvalidInputError
 from shelfhop.core.images import delete_images, store_image
+
+# The app sends the nearest listed city, which in a remote area is hundreds of kilometres away.
+MAX_CITY_DISTANCE_KM = 1000
 
 
 class Position(TypedDict):
@@ -24,14 +28,17 @@ def update_profile(
     user = lock_active_user(user)
     previous_city_id = user.city_id
     city = get_city(city_id)
+    city_cell = round_to_cell(city.lat, city.lng)
+    cell = round_to_cell(**position) if position else city_cell
+    if compute_distance_km(city_cell, cell) > MAX_CITY_DISTANCE_KM:
+        message = "Your location is too far from this city. Choose a city from the list."
+        raise InvalidInputError({"position": [message]})
 
     user.display_name = display_name
     user.languages = languages
     user.city_id = city.id
     user.is_location_manual = position is None
-    user.cell_lat, user.cell_lng = (
-        round_to_cell(**position) if position else round_to_cell(city.lat, city.lng)
-    )
+    user.cell_lat, user.cell_lng = cell
     user.save()
     profile_updated.send(User, user=user, previous_city_id=previous_city_id)
     return user
@@ -54,7 +61,12 @@ def update_privacy(
 @transaction.atomic
 def set_profile_photo(*, user: User, image: Image | None) -> User:
     user = lock_active_user(user)
+    replace_profile_photo(user=user, image=image)
+    return user
+
+
+def replace_profile_photo(*, user: User, image: Image | None) -> None:
+    """The caller has locked `user`, who may be suspended."""
     delete_images([user.photo_key])
     user.photo_key = store_image(image, directory="profiles") if image else ""
     user.save(update_fields=["photo_key"])
-    return user

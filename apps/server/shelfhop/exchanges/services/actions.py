@@ -23,7 +23,7 @@ from shelfhop.exchanges.services.transitions import (
 from shelfhop.exchanges.state_machine import validate_transition
 from shelfhop.library.models import LibraryItem
 from shelfhop.library.selectors import build_same_book_filter, filter_own_items
-from shelfhop.library.services import remove_item
+from shelfhop.library.services import mark_item_gone
 
 STATES_AFTER_ACCEPTANCE = (State.ACCEPTED, State.MEETING_SET, State.COMPLETED_ONE, State.COMPLETED)
 
@@ -108,8 +108,8 @@ def transfer_items(exchange: Exchange) -> None:
     )
 
     for item in LibraryItem.objects.filter(id__in=exchange.item_ids):
-        remove_item(owner=users[item.owner_id], item_id=item.id)
+        mark_item_gone(owner=users[item.owner_id], item=item)
         new_owner = users[exchange.get_peer_id(item.owner_id)]
         wanted_items = filter_own_items(new_owner).filter(kind=LibraryItem.Kind.WANTED)
         for wanted_item in wanted_items.filter(build_same_book_filter([item])):
-            remove_item(owner=new_owner, item_id=wanted_item.id)
+            mark_item_gone(owner=new_owner, item=wanted_item)
