@@ -1,5 +1,7 @@
 import pytest
+from django.contrib.auth.hashers import make_password
 
+from shelfhop.accounts.models import User
 from tests.accounts.factories import PASSWORD, UserFactory
 
 
@@ -80,3 +82,15 @@ def test_forwarded_header_does_not_reset_the_address_limit(guest_client, setting
 
 def test_sign_in_works_while_redis_is_down(guest_client, user, redis_down):
     assert sign_in(guest_client, user.email).status_code == 200
+
+
+def test_sign_in_that_overlaps_a_password_change_is_refused(guest_client, user, monkeypatch):
+    def accept_and_change_password(self, raw_password):
+        User.objects.filter(id=self.id).update(password=make_password("another password"))
+        return True
+
+    monkeypatch.setattr(User, "check_password", accept_and_change_password)
+
+    response = sign_in(guest_client, user.email)
+
+    assert response.json()["code"] == "invalid_credentials"

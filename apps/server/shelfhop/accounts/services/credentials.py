@@ -7,7 +7,7 @@ from django.contrib.auth.hashers import make_password
 from django.db import IntegrityError, transaction
 
 from shelfhop.accounts.errors import InvalidCredentialsError, PhoneSignInUnavailableError
-from shelfhop.accounts.locks import lock_active_user
+from shelfhop.accounts.locks import lock_active_user, lock_users
 from shelfhop.accounts.models import User, VerificationCode
 from shelfhop.accounts.services.codes import consume_code, issue_code
 from shelfhop.accounts.services.sessions import TokenPair, create_session, revoke_sessions
@@ -37,7 +37,13 @@ def sign_in_with_password(*, email: str, password: str) -> TokenPair:
         raise InvalidCredentialsError
     if not user.check_password(password):
         raise InvalidCredentialsError
-    return create_session(user=user)
+
+    with transaction.atomic():
+        locked_user = lock_users([user.id])[user.id]
+        # A reset that committed during the slow check has not revoked this session.
+        if locked_user.password != user.password:
+            raise InvalidCredentialsError
+        return create_session(user=locked_user)
 
 
 def request_phone_code(*, phone: str) -> None:
