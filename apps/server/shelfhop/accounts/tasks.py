@@ -1,8 +1,8 @@
 from celery import shared_task
 from django.contrib.sessions.models import Session
-from django.core.mail import send_mail
 from django.utils import timezone
 
+from shelfhop.accounts.emails import send_email
 from shelfhop.accounts.models import DeviceSession, User, VerificationCode
 from shelfhop.accounts.services.sessions import revoke_sessions
 from shelfhop.accounts.sms import get_sms_backend
@@ -28,7 +28,7 @@ def send_code_email(*, email: str, purpose: str, code: str) -> None:
     if not User.objects.filter(email=email, is_active=True).exists():
         return
     body = f"{format_code_text(code)}\n\nIf you didn't ask for it, you can ignore this email."
-    send_mail(EMAIL_SUBJECTS[purpose], body, from_email=None, recipient_list=[email])
+    send_email(address=email, subject=EMAIL_SUBJECTS[purpose], body=body)
 
 
 @shared_task

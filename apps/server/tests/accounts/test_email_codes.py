@@ -1,4 +1,8 @@
+from smtplib import SMTPRecipientsRefused
+from unittest.mock import Mock
+
 import pytest
+from django.core.mail import EmailMessage
 
 from dev.delivery import list_deliveries
 
@@ -65,3 +69,13 @@ def test_verification_code_cannot_reset_the_password(api_client, guest_client, u
     response = reset_password(guest_client, user.email, read_code(user.email))
 
     assert response.json()["code"] == "code_expired"
+
+
+def test_refused_address_is_not_logged(guest_client, user, monkeypatch, caplog):
+    error = SMTPRecipientsRefused({user.email: (550, b"No such mailbox")})
+    monkeypatch.setattr(EmailMessage, "send", Mock(side_effect=error))
+
+    request_reset(guest_client, user.email)
+
+    assert "email_refused" in caplog.text
+    assert user.email not in caplog.text

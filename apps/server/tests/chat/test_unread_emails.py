@@ -1,6 +1,9 @@
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
+from unittest.mock import patch
 
 import pytest
+from django.core.mail import EmailMessage
 from django.utils import timezone
 
 from shelfhop.chat.services import mark_conversation_read
@@ -23,21 +26,10 @@ def receive_message(conversation, other_user):
     return create_message
 
 
-@pytest.fixture
-def run_task(django_capture_on_commit_callbacks):
-    def send_emails():
-        with django_capture_on_commit_callbacks(execute=True):
-            send_unread_emails()
-
-    return send_emails
-
-
-def test_email_names_the_sender_without_the_text(
-    receive_message, run_task, user, other_user, mailoutbox
-):
+def test_email_names_the_sender_without_the_text(receive_message, user, other_user, mailoutbox):
     message = receive_message(age_minutes=15)
 
-    run_task()
+    send_unread_emails()
 
     [email] = mailoutbox
     assert email.to == [user.email]
@@ -45,38 +37,36 @@ def test_email_names_the_sender_without_the_text(
     assert message.body not in email.body
 
 
-def test_no_email_before_15_minutes(receive_message, run_task, mailoutbox):
+def test_no_email_before_15_minutes(receive_message, mailoutbox):
     receive_message(age_minutes=14)
 
-    run_task()
+    send_unread_emails()
 
     assert mailoutbox == []
 
 
-def test_further_unread_messages_cause_no_second_email(receive_message, run_task, mailoutbox):
+def test_further_unread_messages_cause_no_second_email(receive_message, mailoutbox):
     receive_message(age_minutes=60)
-    run_task()
+    send_unread_emails()
     receive_message(age_minutes=30)
 
-    run_task()
+    send_unread_emails()
 
     assert len(mailoutbox) == 1
 
 
-def test_message_after_reading_causes_a_new_email(
-    receive_message, run_task, user, conversation, mailoutbox
-):
+def test_message_after_reading_causes_a_new_email(receive_message, user, conversation, mailoutbox):
     receive_message(age_minutes=60)
-    run_task()
+    send_unread_emails()
     mark_conversation_read(user=user, conversation_id=conversation.id, sequence=1)
     receive_message(age_minutes=30)
 
-    run_task()
+    send_unread_emails()
 
     assert len(mailoutbox) == 2
 
 
-def test_one_email_covers_several_conversations(receive_message, run_task, user, mailoutbox):
+def test_one_email_covers_several_conversations(receive_message, user, mailoutbox):
     receive_message(age_minutes=20)
     third_user = UserFactory()
     MessageFactory(
@@ -85,43 +75,63 @@ def test_one_email_covers_several_conversations(receive_message, run_task, user,
         created_at=timezone.now() - timedelta(minutes=16),
     )
 
-    run_task()
+    send_unread_emails()
 
     assert len(mailoutbox) == 1
 
 
-def test_no_email_for_a_read_message(receive_message, run_task, user, conversation, mailoutbox):
+def test_no_email_for_a_read_message(receive_message, user, conversation, mailoutbox):
     receive_message(age_minutes=20)
     mark_conversation_read(user=user, conversation_id=conversation.id, sequence=1)
 
-    run_task()
+    send_unread_emails()
 
     assert mailoutbox == []
 
 
-def test_no_email_to_an_unverified_address(receive_message, run_task, user, mailoutbox):
+def test_no_email_to_an_unverified_address(receive_message, user, mailoutbox):
     user.is_email_verified = False
     user.save()
     receive_message(age_minutes=20)
 
-    run_task()
+    send_unread_emails()
 
     assert mailoutbox == []
 
 
-def test_no_email_with_the_toggle_off(receive_message, run_task, api_client, mailoutbox):
+def test_no_email_with_the_toggle_off(receive_message, api_client, mailoutbox):
     api_client.patch("/me/notification-preferences", {"unread_email": False})
     receive_message(age_minutes=20)
 
-    run_task()
+    send_unread_emails()
 
     assert mailoutbox == []
 
 
-def test_no_email_about_a_blocked_sender(receive_message, run_task, user, other_user, mailoutbox):
+def test_no_email_about_a_blocked_sender(receive_message, user, other_user, mailoutbox):
     receive_message(age_minutes=20)
     BlockFactory(blocker=user, blocked=other_user)
 
-    run_task()
+    send_unread_emails()
+
+    assert mailoutbox == []
+
+
+def test_email_is_sent_after_a_mail_server_outage(receive_message, mailoutbox):
+    receive_message(age_minutes=20)
+    with patch.object(EmailMessage, "send", side_effect=ConnectionRefusedError):
+        send_unread_emails()
+
+    send_unread_emails()
+
+    assert len(mailoutbox) == 1
+
+
+def test_refused_address_is_not_retried(receive_message, mailoutbox):
+    receive_message(age_minutes=20)
+    with patch.object(EmailMessage, "send", side_effect=SMTPRecipientsRefused({})):
+        send_unread_emails()
+
+    send_unread_emails()
 
     assert mailoutbox == []
