@@ -38,6 +38,7 @@ function buildBundle(platform, bundlePath) {
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
+      `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
     ],
     { cwd: MOBILE_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },
   );
