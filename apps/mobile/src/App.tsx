@@ -4,12 +4,12 @@ import { AppProviders } from './AppProviders';
 import { SessionProvider } from './auth/SessionProvider';
 import type { DeviceServices } from './device/deviceServices';
 import { RootNavigator } from './navigation/RootNavigator';
-import { CrashScreen } from './screens/startup/CrashScreen';
+import { ErrorFallbackScreen } from './screens/startup/ErrorFallbackScreen';
 
 export function App({ deviceServices }: { deviceServices: DeviceServices }) {
   return (
     <AppProviders deviceServices={deviceServices}>
-      <ErrorBoundary FallbackComponent={CrashScreen}>
+      <ErrorBoundary FallbackComponent={ErrorFallbackScreen}>
         <SessionProvider>
           <RootNavigator />
         </SessionProvider>

@@ -25,7 +25,7 @@ interface HttpClientOptions {
   onConnectionError: () => void;
 }
 
-/** Neither a retry nor a response may cross from one account to the next. */
+/** No retry, response or error may cross from one account to the next. */
 function assertSameAccount({ sender }: RequestConfig): void {
   if (sender && sender.userId !== getCredentials()?.userId) {
     throw new CanceledError('The signed-in account changed during the request');
@@ -77,6 +77,7 @@ export function configureHttpClient({
   function handleError(error: AxiosError): Promise<AxiosResponse> {
     const config: RequestConfig | undefined = error.config;
     if (config?.sender) {
+      assertSameAccount(config);
       if (getErrorStatus(error) === 401 && !config.isRetry) {
         return retryWithNewToken(config, config.sender.accessToken);
       }

@@ -39,6 +39,19 @@ export function buildInfiniteQueryOptions<
   });
 }
 
+export async function fetchAllPages<Item>(
+  fetchPage: (cursor?: string) => Promise<{ data: Page<Item> }>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const { data: page } = await fetchPage(cursor);
+    items.push(...page.results);
+    cursor = page.next_cursor ?? undefined;
+  } while (cursor);
+  return items;
+}
+
 export function flattenPages<Item>(data: { pages: { results: Item[] }[] } | undefined): Item[] {
   return data?.pages.flatMap((page) => page.results) ?? [];
 }

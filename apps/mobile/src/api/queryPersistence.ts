@@ -1,11 +1,6 @@
 import type { Query, QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-query';
 
-import {
-  listAccountKeys,
-  readAccountValue,
-  removeAccountValues,
-  writeAccountValue,
-} from '@/lib/accountStorage';
+import { readAccountEntries, removeAccountValues, writeAccountValue } from '@/lib/accountStorage';
 
 import { persistedQuery } from './persistedQuery';
 import { queryClient } from './queryClient';
@@ -34,21 +29,21 @@ function restoreQuery({ queryKey, data, updatedAt }: StoredQuery): void {
 }
 
 export async function restoreQueries(userId: string): Promise<void> {
-  const keys = (await listAccountKeys(userId)).filter((key) => key.startsWith(KEY_PREFIX));
   const expiredKeys = new Set<string>();
-  await Promise.all(
-    keys.map(async (key) => {
-      const storedQuery = await readAccountValue<StoredQuery>(userId, key);
-      if (storedQuery && Date.now() - storedQuery.updatedAt < MAX_AGE_MS) {
-        restoreQuery(storedQuery);
-      } else {
-        expiredKeys.add(key);
-      }
-    }),
-  );
+  for (const [key, storedQuery] of await readAccountEntries<StoredQuery>(userId, KEY_PREFIX)) {
+    if (storedQuery && Date.now() - storedQuery.updatedAt < MAX_AGE_MS) {
+      restoreQuery(storedQuery);
+    } else {
+      expiredKeys.add(key);
+    }
+  }
   if (expiredKeys.size > 0) {
     await removeAccountValues(userId, (key) => expiredKeys.has(key));
   }
+}
+
+export function removeStoredQueries(userId: string): Promise<void> {
+  return removeAccountValues(userId, (key) => key.startsWith(KEY_PREFIX));
 }
 
 /** Writes each changed query under its own key, so that a change costs only that query's size. */

@@ -4,6 +4,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { queryClient, refetchServerData } from '@/api/queryClient';
 import { restoreQueries, startQueryPersister } from '@/api/queryPersistence';
 import type { DeviceServices } from '@/device/deviceServices';
+import { closeMessageDrafts, openMessageDrafts } from '@/features/chat/messageDrafts';
 import { flushOutboxes, OUTBOXES } from '@/outbox/outboxes';
 import { CACHE_LISTENERS } from '@/realtime/cacheListeners';
 import { subscribeToServerEvents } from '@/realtime/serverEvents';
@@ -11,7 +12,7 @@ import { closeSocket, openSocket, resumeSocket, suspendSocket } from '@/realtime
 import { checkServerHealth, type Connectivity, useConnectivity } from '@/state/connectivity';
 
 /** Events can be lost in any gap, so the app refetches after each one. */
-function synchronize(): void {
+function syncWithServer(): void {
   refetchServerData();
   flushOutboxes();
 }
@@ -21,7 +22,7 @@ function handleConnectivityChange(connectivity: Connectivity): void {
     suspendSocket();
   } else if (connectivity === 'online') {
     resumeSocket();
-    synchronize();
+    syncWithServer();
   }
 }
 
@@ -29,7 +30,7 @@ function handleSocketConnect(): void {
   if (useConnectivity.getState() === 'serverUnreachable') {
     checkServerHealth();
   }
-  synchronize();
+  syncWithServer();
 }
 
 /** Loads an account's stored data and keeps it in step with the server. Returns a function that stops. */
@@ -40,6 +41,7 @@ export async function startAccountSync(
   queryClient.clear();
   await Promise.all([
     restoreQueries(userId),
+    openMessageDrafts(userId),
     ...OUTBOXES.map((outbox) => outbox.open(userId, deviceServices)),
   ]);
   const persister = startQueryPersister(userId);
@@ -70,6 +72,7 @@ export async function startAccountSync(
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     closeSocket();
     OUTBOXES.forEach((outbox) => outbox.close());
+    closeMessageDrafts();
     persister.stop();
     queryClient.clear();
   };

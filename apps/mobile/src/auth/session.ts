@@ -1,11 +1,11 @@
 import { revokeSession, type TokenPair } from '@/api/generated';
 import { setCurrentUser } from '@/api/hooks/me';
 import { configureHttpClient } from '@/api/httpClient';
+import { removeStoredQueries } from '@/api/queryPersistence';
 import type { DeviceServices } from '@/device/deviceServices';
-import { removeAccountValues, removeOtherFormatVersions } from '@/lib/accountStorage';
-import { OUTBOX_KEY_PREFIX } from '@/outbox/Outbox';
+import { clearAccountValues } from '@/lib/accountStorage';
 import { OUTBOXES } from '@/outbox/outboxes';
-import { checkServerHealth, startConnectivityMonitor } from '@/state/connectivity';
+import { checkServerHealth, subscribeToNetworkState } from '@/state/connectivity';
 
 import { startAccountSync } from './accountSync';
 import { clearCredentials, loadCredentials, saveCredentials } from './credentials';
@@ -29,14 +29,14 @@ function stopAccount(): void {
   stopAccountSync = undefined;
 }
 
-/** After an expiry the stored outboxes remain, and are sent if the same account signs in again. */
+/** After an expiry only the cache goes: outboxes, drafts and scans wait for the same account. */
 async function endSession({ hasExpired }: { hasExpired: boolean }): Promise<void> {
   const userId = lastUserId;
   useSessionStore.setState({ userId: null, hasExpired });
   stopAccount();
   await clearCredentials();
   if (userId !== null) {
-    await removeAccountValues(userId, (key) => !(hasExpired && key.startsWith(OUTBOX_KEY_PREFIX)));
+    await (hasExpired ? removeStoredQueries(userId) : clearAccountValues(userId));
   }
 }
 
@@ -46,7 +46,6 @@ async function restoreSession(): Promise<void> {
     await startAccount(credentials.userId);
   }
   useSessionStore.setState({ isRestored: true, userId: credentials?.userId ?? null });
-  await removeOtherFormatVersions();
 }
 
 /** Connects the app to its server and resumes the stored session. Returns a function that stops. */
@@ -60,11 +59,11 @@ export function startSession(
     onSessionExpired: () => void endSession({ hasExpired: true }),
     onConnectionError: checkServerHealth,
   });
-  const stopConnectivityMonitor = startConnectivityMonitor();
+  const unsubscribeFromNetworkState = subscribeToNetworkState();
   restoreSession().catch(onError);
 
   return () => {
-    stopConnectivityMonitor();
+    unsubscribeFromNetworkState();
     stopAccount();
     useSessionStore.setState(useSessionStore.getInitialState());
   };

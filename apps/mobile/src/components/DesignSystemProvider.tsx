@@ -1,12 +1,13 @@
 import { PortalProvider } from '@gorhom/portal';
 import type { ReactNode } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { ConfirmationHost } from './ConfirmationHost';
+import { ConfirmationOutlet } from './ConfirmationOutlet';
 import { ErrorMessageContext, type GetErrorMessage } from './ErrorMessageContext';
-import { ToastHost } from './ToastHost';
+import { useOpenSheetStore } from './openSheetStore';
+import { ToastOutlet } from './ToastOutlet';
 
 interface DesignSystemProviderProps {
   getErrorMessage: GetErrorMessage;
@@ -16,15 +17,23 @@ interface DesignSystemProviderProps {
 /** Sheets render here, so every context that their content uses must be above this provider. */
 export function DesignSystemProvider({ getErrorMessage, children }: DesignSystemProviderProps) {
   const { scheme } = useTheme();
+  const hasOpenSheet = useOpenSheetStore((state) => state.openSheetCount > 0);
 
   return (
     <ErrorMessageContext value={getErrorMessage}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       <PortalProvider>
-        {children}
-        <ConfirmationHost />
+        {/* Android ignores a sheet's `aria-modal`, so TalkBack would reach the screen behind it. */}
+        <View collapsable={false} importantForAccessibility={hasOpenSheet ? 'no-hide-descendants' : 'auto'} style={styles.screens}>
+          {children}
+        </View>
+        <ConfirmationOutlet />
       </PortalProvider>
-      <ToastHost />
+      <ToastOutlet />
     </ErrorMessageContext>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

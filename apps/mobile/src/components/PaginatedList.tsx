@@ -8,7 +8,7 @@ import { Divider } from './Divider';
 import { ListSkeleton } from './ListSkeleton';
 import { PaginatedListFooter } from './PaginatedListFooter';
 import { QueryPlaceholder, type QueryState } from './QueryPlaceholder';
-import { useBottomClearance } from './useBottomClearance';
+import { useBottomPadding } from './useBottomPadding';
 import { useRefreshControl } from './useRefreshControl';
 
 // Shorter lists end within sight of their first row, and need no closing line.
@@ -63,7 +63,7 @@ export function PaginatedList<Item>({
   offlineMessage,
   scrollResetKey,
 }: PaginatedListProps<Item>) {
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const refreshControl = useRefreshControl(query.refetch);
   const pages = query.data?.pages;
   const listItems = useMemo(

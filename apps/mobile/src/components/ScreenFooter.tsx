@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/metrics';
 
-import { useBottomBarOffset } from './useBottomClearance';
+import { useBottomBarOffset } from './useBottomPadding';
 
 export function ScreenFooter({ style, ...viewProps }: ViewProps) {
   const styles = useStyles();

@@ -10,7 +10,7 @@ import { GradientBackdrop } from './GradientBackdrop';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScreenScrollView } from './ScreenScrollView';
-import { HasFooterContext, useBottomBarOffset } from './useBottomClearance';
+import { HasFooterContext, useBottomBarOffset } from './useBottomPadding';
 
 interface ScreenLayoutProps extends ScreenHeaderProps {
   /** Stays under the header while the content scrolls. */

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme/metrics';
 
-import { useBottomClearance } from './useBottomClearance';
+import { useBottomPadding } from './useBottomPadding';
 import { useRefreshControl } from './useRefreshControl';
 
 // Leaves room under the focused input for its error or counter.
@@ -17,7 +17,7 @@ interface ScreenScrollViewProps {
 }
 
 export function ScreenScrollView({ footerHeight = 0, onRefresh, children }: ScreenScrollViewProps) {
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
 
   return (

@@ -8,7 +8,7 @@ import { spacing } from '@/theme/metrics';
 import { Divider } from './Divider';
 import { EmptyState } from './EmptyState';
 import { SearchField } from './SearchField';
-import { useBottomClearance } from './useBottomClearance';
+import { useBottomPadding } from './useBottomPadding';
 
 interface SearchableListProps<Item> {
   placeholder: string;
@@ -24,7 +24,7 @@ export function SearchableList<Item>({
   keyExtractor,
   renderItem,
 }: SearchableListProps<Item>) {
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const [query, setQuery] = useState('');
   const items = useMemo(() => searchItems(query), [searchItems, query]);
 

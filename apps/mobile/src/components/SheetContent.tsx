@@ -6,7 +6,7 @@ import { spacing } from '@/theme/metrics';
 
 import { IsInSheetContext } from './BaseTextInput';
 import { Text } from './Text';
-import { HasFooterContext, useBottomBarOffset } from './useBottomClearance';
+import { HasFooterContext, useBottomBarOffset } from './useBottomPadding';
 
 export interface SheetContentProps {
   title: string;

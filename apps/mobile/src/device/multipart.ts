@@ -1,3 +1,6 @@
+// A file cannot always cross a slow connection within the usual timeout.
+const UPLOAD_TIMEOUT_MS = 120_000;
+
 function createFormData(body: unknown): FormData {
   const formData = new FormData();
   for (const [fieldName, value] of Object.entries(
@@ -18,4 +21,5 @@ function createFormData(body: unknown): FormData {
 export const MULTIPART_REQUEST_OPTIONS = {
   bodySerializer: createFormData,
   headers: { 'Content-Type': 'multipart/form-data' },
+  timeout: UPLOAD_TIMEOUT_MS,
 };

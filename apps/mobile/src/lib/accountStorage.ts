@@ -1,21 +1,32 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { type AsyncStorage, createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Mutex } from 'async-mutex';
 
-/**
- * Part of every key. Increase it when a stored value changes shape incompatibly; values of other
- * versions are then never read, and are removed at the next start.
- */
-export const STORAGE_FORMAT_VERSION = 1;
-
-const KEY_PREFIX = 'account/';
-const VERSION_PREFIX = `${KEY_PREFIX}v${STORAGE_FORMAT_VERSION}/`;
+import { getStorageFormatVersion, migrateValue } from './storageMigrations';
 
 // Android cannot read a row above about 2 MB, and one UTF-16 code unit takes up to 3 bytes.
 const MAX_CHUNK_LENGTH = 500_000;
 const CHUNK_SUFFIX = /#\d+$/;
 const ENDS_WITH_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
-function buildStorageKey(userId: string, key: string): string {
-  return `${VERSION_PREFIX}${userId}/${key}`;
+/** The row under a value's own key. Its JSON text is in the rows `<key>#0`, `<key>#1` and so on. */
+interface ValueHeader {
+  formatVersion: number;
+  chunkCount: number;
+}
+
+// Android runs concurrent AsyncStorage calls on a thread pool, where a later one can finish first.
+const mutex = new Mutex();
+
+/** The library's default export is its legacy storage, which has no transactions on iOS. */
+export function getAccountDatabase(userId: string): AsyncStorage {
+  return createAsyncStorage(`account-${userId}`);
+}
+
+function runExclusive<Result>(
+  userId: string,
+  operation: (database: AsyncStorage) => Promise<Result>,
+): Promise<Result> {
+  return mutex.runExclusive(() => operation(getAccountDatabase(userId)));
 }
 
 function splitIntoChunks(text: string): string[] {
@@ -33,63 +44,69 @@ function splitIntoChunks(text: string): string[] {
   return chunks;
 }
 
-async function removeStorageKeys(isRemoved: (storageKey: string) => boolean): Promise<void> {
-  const storageKeys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.removeMany(storageKeys.filter(isRemoved));
-}
-
-/** Stores `value` as JSON in one transaction: the chunk count under `key`, and the chunks beside it. */
-export async function writeAccountValue(
-  userId: string,
-  key: string,
-  value: unknown,
-): Promise<void> {
-  const storageKey = buildStorageKey(userId, key);
-  const chunks = splitIntoChunks(JSON.stringify(value));
-  await AsyncStorage.setMany({
-    [storageKey]: String(chunks.length),
-    ...Object.fromEntries(chunks.map((chunk, index) => [`${storageKey}#${index}`, chunk])),
-  });
-}
-
-/** Returns null for a missing or damaged value. */
-export async function readAccountValue<Value>(userId: string, key: string): Promise<Value | null> {
-  const storageKey = buildStorageKey(userId, key);
-  const chunkCount = Number(await AsyncStorage.getItem(storageKey));
-  if (!chunkCount) {
-    return null;
-  }
-  const chunkKeys = Array.from({ length: chunkCount }, (_, index) => `${storageKey}#${index}`);
-  const chunks = await AsyncStorage.getMany(chunkKeys);
+function parseJson<Value>(text: string | null): Value | null {
   try {
-    return JSON.parse(chunkKeys.map((chunkKey) => chunks[chunkKey]).join('')) as Value;
+    return text === null ? null : (JSON.parse(text) as Value);
   } catch {
     return null;
   }
 }
 
-export async function listAccountKeys(userId: string): Promise<string[]> {
-  const accountPrefix = buildStorageKey(userId, '');
-  const storageKeys = await AsyncStorage.getAllKeys();
-  return storageKeys
-    .filter((storageKey) => storageKey.startsWith(accountPrefix) && !CHUNK_SUFFIX.test(storageKey))
-    .map((storageKey) => storageKey.slice(accountPrefix.length));
+async function readValue<Value>(database: AsyncStorage, key: string): Promise<Value | null> {
+  const header = parseJson<ValueHeader>(await database.getItem(key));
+  if (header === null) {
+    return null;
+  }
+  const chunkKeys = Array.from({ length: header.chunkCount }, (_, index) => `${key}#${index}`);
+  const chunks = await database.getMany(chunkKeys);
+  const value = parseJson(chunkKeys.map((chunkKey) => chunks[chunkKey]).join(''));
+  return migrateValue(key, value, header.formatVersion) as Value | null;
+}
+
+/** Stores `value` as JSON, in one transaction. */
+export function writeAccountValue(userId: string, key: string, value: unknown): Promise<void> {
+  const chunks = splitIntoChunks(JSON.stringify(value));
+  const header: ValueHeader = {
+    formatVersion: getStorageFormatVersion(),
+    chunkCount: chunks.length,
+  };
+  return runExclusive(userId, (database) =>
+    database.setMany({
+      [key]: JSON.stringify(header),
+      ...Object.fromEntries(chunks.map((chunk, index) => [`${key}#${index}`, chunk])),
+    }),
+  );
+}
+
+/** Returns the value in the current format, or null if it is missing or damaged. */
+export function readAccountValue<Value>(userId: string, key: string): Promise<Value | null> {
+  return runExclusive(userId, (database) => readValue<Value>(database, key));
+}
+
+/** Reads every value whose key starts with `keyPrefix`, as `[key, value]` pairs. */
+export function readAccountEntries<Value>(
+  userId: string,
+  keyPrefix: string,
+): Promise<[string, Value | null][]> {
+  return runExclusive(userId, async (database) => {
+    const rowKeys = await database.getAllKeys();
+    const keys = rowKeys.filter((key) => key.startsWith(keyPrefix) && !CHUNK_SUFFIX.test(key));
+    return Promise.all(keys.map(async (key) => [key, await readValue<Value>(database, key)]));
+  });
 }
 
 export function removeAccountValues(
   userId: string,
   isRemoved: (key: string) => boolean,
 ): Promise<void> {
-  const accountPrefix = buildStorageKey(userId, '');
-  return removeStorageKeys(
-    (storageKey) =>
-      storageKey.startsWith(accountPrefix) &&
-      isRemoved(storageKey.slice(accountPrefix.length).replace(CHUNK_SUFFIX, '')),
-  );
+  return runExclusive(userId, async (database) => {
+    const rowKeys = await database.getAllKeys();
+    const removedKeys = rowKeys.filter((rowKey) => isRemoved(rowKey.replace(CHUNK_SUFFIX, '')));
+    // removeMany fails above 999 keys with the SQLite of Android 10 and earlier.
+    await Promise.all(removedKeys.map((rowKey) => database.removeItem(rowKey)));
+  });
 }
 
-export function removeOtherFormatVersions(): Promise<void> {
-  return removeStorageKeys(
-    (storageKey) => storageKey.startsWith(KEY_PREFIX) && !storageKey.startsWith(VERSION_PREFIX),
-  );
+export function clearAccountValues(userId: string): Promise<void> {
+  return runExclusive(userId, (database) => database.clear());
 }

@@ -5,12 +5,13 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useBottomBarOffset } from '@/components/useBottomClearance';
+import { useBottomBarOffset } from '@/components/useBottomPadding';
 import { VerticalFade } from '@/components/VerticalFade';
+import { useCompactWindow } from '@/components/useCompactWindow';
 import { createStyles } from '@/theme/createStyles';
-import { COMPACT_WINDOW_WIDTH, radii, spacing, TAB_BAR_HEIGHT } from '@/theme/metrics';
+import { radii, spacing, TAB_BAR_HEIGHT } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { TabBarItem } from './TabBarItem';
@@ -26,7 +27,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const bottom = useBottomBarOffset();
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const { isNarrow } = useCompactWindow();
 
   const renderTab = (name: string, icon: LucideIcon, isLabelHidden = false) => {
     const route = state.routes.find((candidate) => candidate.name === name);
@@ -70,7 +71,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
       <View
         role="tablist"
         aria-label="Main"
-        style={[styles.bar, isCompact && styles.compactBar, { bottom }]}
+        style={[styles.bar, isNarrow && styles.compactBar, { bottom }]}
       >
         <View style={[styles.surface, styles.capsule]}>
           {CAPSULE_TABS.map(({ name, icon }) => renderTab(name, icon))}

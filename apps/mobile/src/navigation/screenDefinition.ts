@@ -10,3 +10,6 @@ export interface ScreenDefinition {
 }
 
 export type ScreenGroup<ParamList> = Partial<Record<keyof ParamList, ScreenDefinition>>;
+
+/** Slides up like a modal. A native modal presentation would cover the app's sheets and toasts. */
+export const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };

@@ -9,8 +9,6 @@ import { readAccountValue, writeAccountValue } from '@/lib/accountStorage';
 import { getBackoffDelay } from '@/lib/backoff';
 import { generateUuid } from '@/lib/uuid';
 
-export const OUTBOX_KEY_PREFIX = 'outbox/';
-
 export interface OutboxEntry<Payload> {
   id: string;
   payload: Payload;
@@ -86,8 +84,10 @@ export class Outbox<Payload> {
     void this.flush();
   }
 
-  discard(entryId: string): Promise<void> {
-    return this.removeEntries(this.getEntries().filter(({ id }) => id === entryId));
+  async discard(...entryIds: string[]): Promise<void> {
+    if (entryIds.length > 0) {
+      await this.removeEntries(this.getEntries().filter(({ id }) => entryIds.includes(id)));
+    }
   }
 
   discardAll(): Promise<void> {
@@ -109,7 +109,7 @@ export class Outbox<Payload> {
   }
 
   private get storageKey(): string {
-    return `${OUTBOX_KEY_PREFIX}${this.options.name}`;
+    return `outbox/${this.options.name}`;
   }
 
   private getAccount(): Account {

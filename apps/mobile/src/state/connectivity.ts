@@ -53,7 +53,7 @@ export function checkServerHealth(): void {
 }
 
 /** Returns a function that stops. */
-export function startConnectivityMonitor(): () => void {
+export function subscribeToNetworkState(): () => void {
   // NetInfo's own reachability test would call a third party's server.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {

@@ -1,4 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
 import NetInfo from '@react-native-community/netinfo';
 import { notifyManager } from '@tanstack/react-query';
 import { act, cleanupAsync, configure } from '@testing-library/react-native';
@@ -79,7 +79,7 @@ afterEach(async () => {
   setNetworkUp(true);
   socketServer.reset();
   server.resetHandlers();
-  await AsyncStorage.clear();
+  clearAllMockStorages();
 });
 
 afterAll(() => server.close());

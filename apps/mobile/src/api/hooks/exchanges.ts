@@ -19,6 +19,7 @@ import {
   setMeeting,
 } from '../generated';
 import { getExchangeOptions } from '../generated/@tanstack/react-query.gen';
+import { fetchAllPages } from '../pagination';
 import { persistedQuery } from '../persistedQuery';
 import { queryClient } from '../queryClient';
 import { invalidateConversationLists } from './conversations';
@@ -40,16 +41,10 @@ export interface ExchangeTransition {
 }
 
 /** Reads every page, since a card anywhere in the history needs its exchange. */
-async function fetchExchanges(conversationId: string, signal: AbortSignal): Promise<Exchange[]> {
-  const exchanges: Exchange[] = [];
-  let cursor: string | undefined;
-  do {
-    const query = { conversation_id: conversationId, cursor };
-    const { data: page } = await listExchanges({ query, signal });
-    exchanges.push(...page.results);
-    cursor = page.next_cursor ?? undefined;
-  } while (cursor);
-  return exchanges;
+function fetchExchanges(conversationId: string, signal: AbortSignal): Promise<Exchange[]> {
+  return fetchAllPages((cursor) =>
+    listExchanges({ query: { conversation_id: conversationId, cursor }, signal }),
+  );
 }
 
 function buildExchangesOptions(conversationId: string) {
@@ -78,6 +73,11 @@ export function useExchange(exchangeId: string): UseQueryResult<Exchange> {
     // Forms take their first values from this, so an earlier visit's copy must not be reused.
     gcTime: 0,
   });
+}
+
+export function hasExchangeVersion({ id, conversation_id, updated_at }: Exchange): boolean {
+  const exchanges = queryClient.getQueryData(buildExchangesOptions(conversation_id).queryKey);
+  return (exchanges ?? []).some((stored) => stored.id === id && stored.updated_at === updated_at);
 }
 
 /** Fetches for a closed chat too, so that its meeting is readable offline. */

@@ -7,25 +7,20 @@ import {
 } from '@tanstack/react-query';
 
 import { type LibraryItem, type LibraryItemKind, listLibraryItems } from '../generated';
+import { fetchAllPages } from '../pagination';
 import { persistedQuery } from '../persistedQuery';
 import { queryClient } from '../queryClient';
 
-export const LIBRARY_KINDS: LibraryItemKind[] = ['offered', 'wanted', 'reading', 'read'];
+const LIBRARY_KINDS: LibraryItemKind[] = ['offered', 'wanted', 'reading', 'read'];
 
 const LIBRARY_QUERY_KEY = 'library';
 const PAGE_SIZE = 500;
 
 /** Reads every page, so that the whole library is readable offline. */
-async function fetchItems(kind: LibraryItemKind, signal: AbortSignal): Promise<LibraryItem[]> {
-  const items: LibraryItem[] = [];
-  let cursor: string | undefined;
-  do {
-    const query = { kind, cursor, page_size: PAGE_SIZE };
-    const { data: page } = await listLibraryItems({ query, signal });
-    items.push(...page.results);
-    cursor = page.next_cursor ?? undefined;
-  } while (cursor);
-  return items;
+function fetchItems(kind: LibraryItemKind, signal: AbortSignal): Promise<LibraryItem[]> {
+  return fetchAllPages((cursor) =>
+    listLibraryItems({ query: { kind, cursor, page_size: PAGE_SIZE }, signal }),
+  );
 }
 
 function buildItemsOptions(kind: LibraryItemKind): UseQueryOptions<LibraryItem[]> {

@@ -5,6 +5,7 @@ import {
   useMutation,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { isCancel } from 'axios';
 
 import { dismissMatch, type MatchPage, restoreMatch } from '../generated';
 import { listMatchesOptions, listMatchesQueryKey } from '../generated/@tanstack/react-query.gen';
@@ -33,8 +34,11 @@ export function useDismissMatch(): UseMutationResult<unknown, Error, string> {
       );
       return previousData;
     },
-    onError: (_error, _userId, previousData) => {
-      queryClient.setQueryData(matchesOptions.queryKey, previousData);
+    onError: (error, _userId, previousData) => {
+      // A change of account cancels the request, and the cache then belongs to the next account.
+      if (!isCancel(error)) {
+        queryClient.setQueryData(matchesOptions.queryKey, previousData);
+      }
     },
     onSettled: invalidateMatches,
   });

@@ -15,7 +15,6 @@ import { refetchServerData } from '../queryClient';
 import { setCurrentUser } from './me';
 
 const PHOTO_MUTATION_KEY = ['profilePhoto'];
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** A null file removes the photo. `onProgress` receives values from 0 to 1. */
 export function useSetProfilePhoto(
@@ -27,7 +26,6 @@ export function useSetProfilePhoto(
     onProgress(0);
     const { data } = await uploadProfilePhoto({
       body: { file: await files.createUploadPart(file) },
-      timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: (event) => onProgress(event.progress ?? 0),
       ...MULTIPART_REQUEST_OPTIONS,
     });

@@ -17,8 +17,8 @@ import {
 import { invalidateLibrary, invalidateLibraryDependents } from './library';
 
 const POLL_INTERVAL_MS = 400;
-// A 10 MB file on a slow connection outlasts the default timeout.
-const TRANSFER_TIMEOUT_MS = 120_000;
+// The export of a large library on a slow connection outlasts the default timeout.
+const EXPORT_TIMEOUT_MS = 120_000;
 
 export function useUploadImportFile() {
   const { files } = useDeviceServices();
@@ -26,7 +26,6 @@ export function useUploadImportFile() {
     mutationFn: async (file: LocalFile) => {
       const { data } = await createImport({
         body: { file: await files.createUploadPart(file) },
-        timeout: TRANSFER_TIMEOUT_MS,
         ...MULTIPART_REQUEST_OPTIONS,
       });
       return data;
@@ -35,7 +34,7 @@ export function useUploadImportFile() {
 }
 
 /** Polls inside the mutation, so that the library is refreshed even if the screen has closed. */
-export function useRunImport(importId: string) {
+export function useImportJob(importId: string) {
   const [progress, setProgress] = useState(0);
   const mutation = useMutation({
     mutationFn: async (body: ImportStartRequest): Promise<ImportResult> => {
@@ -63,7 +62,7 @@ export function useExportLibrary() {
   const { files } = useDeviceServices();
   return useMutation({
     mutationFn: async () => {
-      const { data } = await exportLibrary({ timeout: TRANSFER_TIMEOUT_MS });
+      const { data } = await exportLibrary({ timeout: EXPORT_TIMEOUT_MS });
       return files.saveTextFile({
         name: `shelfhop-library-${format(new Date(), 'yyyy-MM-dd')}.csv`,
         type: 'text/csv',

@@ -4,10 +4,10 @@ import BootSplash from 'react-native-bootsplash';
 import { socketPushService } from '@/push/socketPushService';
 
 import type { DeviceServices, VibrationPattern } from '../deviceServices';
+import type { LocalNotificationService } from '../localNotifications';
 import { createTileGridSurface } from '../tileGrid/createTileGridSurface';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { camera } from './camera';
-import { createLocalNotifications } from './createLocalNotifications';
 import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { imagePicker } from './imagePicker';
@@ -33,12 +33,10 @@ const VIBRATION_PATTERNS: Record<VibrationPattern, number[]> = {
   warning: isIos ? [0, 500] : [0, 120, 100, 120],
 };
 
-const localNotifications = createLocalNotifications();
-
-export function createNativeDeviceServices({
-  serverUrl,
-  hasGoogleMapsKey,
-}: BuildConfiguration): DeviceServices {
+export function createNativeDeviceServices(
+  { serverUrl, hasGoogleMapsKey }: BuildConfiguration,
+  localNotifications: LocalNotificationService,
+): DeviceServices {
   return {
     serverUrl: resolveServerUrl(serverUrl),
     camera,

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
+import { clamp, type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { MapSize, TilePack } from '@/device/mapSurface';
 
 import { TileLayer } from './TileLayer';
-import { clamp, type Viewport } from './viewport';
+import type { Viewport } from './viewport';
 
 interface TileLayersProps {
   directoryUri: string;

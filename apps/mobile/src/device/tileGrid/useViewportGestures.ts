@@ -6,7 +6,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { clamp, Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { MapSurfaceProps } from '@/device/mapSurface';
@@ -14,7 +14,6 @@ import { unprojectPoint, type WorldPoint } from '@/lib/mercator';
 import { durations } from '@/theme/metrics';
 
 import {
-  clamp,
   convertToCamera,
   convertToViewport,
   getWorldPoint,

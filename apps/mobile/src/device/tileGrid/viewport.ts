@@ -1,3 +1,5 @@
+import { clamp } from 'react-native-reanimated';
+
 import type { MapCamera, MapSize, TilePack } from '@/device/mapSurface';
 import { getWorldSize, projectPosition, unprojectPoint, type WorldPoint } from '@/lib/mercator';
 
@@ -25,11 +27,6 @@ export function convertToViewport(camera: MapCamera): Viewport {
 
 export function convertToCamera(viewport: Viewport): MapCamera {
   return { center: unprojectPoint(viewport), zoom: viewport.zoom };
-}
-
-export function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
 }
 
 export function getScreenPoint(point: WorldPoint, viewport: Viewport, size: MapSize): ScreenPoint {
@@ -73,7 +70,7 @@ export function zoomViewport(
   return panViewport(zoomedViewport, focus.x - movedFocus.x, focus.y - movedFocus.y);
 }
 
-export function getTileRange(topLeft: WorldPoint, bottomRight: WorldPoint, zoom: number) {
+function getTileRange(topLeft: WorldPoint, bottomRight: WorldPoint, zoom: number) {
   'worklet';
   const tileCount = 2 ** zoom;
   const range: TileRange = {

@@ -13,6 +13,9 @@ export interface Country {
 
 const FALLBACK_COUNTRY_CODE = 'US';
 
+// On Hermes, localeCompare creates a platform collator at every call.
+const collator = new Intl.Collator('en');
+
 const namesByCode: Record<string, string> = countryNames;
 const callingCodesByCode: Record<string, number> = callingCodes;
 
@@ -35,5 +38,5 @@ export function searchCountries(query: string): Country[] {
         normalizeSearchText(name).includes(text) ||
         callingCode.startsWith(text.replace(/^\+?/, '+')),
     )
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => collator.compare(first.name, second.name));
 }

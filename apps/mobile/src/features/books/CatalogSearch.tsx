@@ -11,7 +11,7 @@ import { ListSkeleton } from '@/components/ListSkeleton';
 import { QueryStateView } from '@/components/QueryStateView';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
-import { useBottomClearance } from '@/components/useBottomClearance';
+import { useBottomPadding } from '@/components/useBottomPadding';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import { spacing } from '@/theme/metrics';
 
@@ -29,7 +29,7 @@ interface CatalogSearchProps {
 }
 
 export function CatalogSearch({ initialText, onSelect, onEnterManually }: CatalogSearchProps) {
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const [text, setText] = useState(initialText);
   const searchText = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
   const searchQuery = useCatalogSearch(searchText);

@@ -1,8 +1,8 @@
 import type { Exchange } from '@/api/generated';
 import { Composer } from '@/components/Composer';
 import { ExchangeMenu } from '@/features/exchanges/ExchangeMenu';
-import { showStorageErrorToast } from '@/features/library/useSaveLibraryItem';
 import { generateUuid } from '@/lib/uuid';
+import { showStorageErrorToast } from '@/outbox/showStorageErrorToast';
 import { useNotificationPermissionPrompt } from '@/push/useNotificationPermissionPrompt';
 
 import { getMessageDraft, setMessageDraft } from './messageDrafts';

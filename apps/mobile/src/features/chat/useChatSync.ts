@@ -1,21 +1,31 @@
 import { useEffect } from 'react';
 
+import type { Conversation } from '@/api/generated';
 import { useConversations } from '@/api/hooks/conversations';
-import { refetchExchanges } from '@/api/hooks/exchanges';
+import { hasExchangeVersion, refetchExchanges } from '@/api/hooks/exchanges';
 import { hasMessagesUpTo, prefetchMessages } from '@/api/hooks/messages';
+
+function isCached({ id, last_message: lastMessage, exchange }: Conversation): boolean {
+  return (
+    hasMessagesUpTo(id, lastMessage?.sequence ?? 0) &&
+    (exchange === null || hasExchangeVersion(exchange))
+  );
+}
 
 /** Keeps the most recent chats on the phone, so that they are readable offline if never opened. */
 export function useChatSync(): void {
-  const recentConversations = useConversations('all').data?.pages[0]?.results;
+  const { data, dataUpdatedAt } = useConversations('all');
+  const recentConversations = data?.pages[0]?.results;
 
+  // Runs after every fetch of the list, even an unchanged one, which repeats a failed prefetch.
   useEffect(() => {
     let isCurrent = true;
 
     // One at a time, so that a first sign-in does not delay the screen's own requests.
     async function prefetchConversations() {
-      for (const { id, last_message: lastMessage } of recentConversations ?? []) {
-        if (isCurrent && lastMessage && !hasMessagesUpTo(id, lastMessage.sequence)) {
-          await Promise.all([prefetchMessages(id), refetchExchanges(id)]);
+      for (const conversation of recentConversations ?? []) {
+        if (isCurrent && !isCached(conversation)) {
+          await Promise.all([prefetchMessages(conversation.id), refetchExchanges(conversation.id)]);
         }
       }
     }
@@ -24,5 +34,5 @@ export function useChatSync(): void {
     return () => {
       isCurrent = false;
     };
-  }, [recentConversations]);
+  }, [recentConversations, dataUpdatedAt]);
 }

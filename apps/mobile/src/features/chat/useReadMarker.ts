@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
 import type { Conversation, Message } from '@/api/generated';
 import { useMarkConversationRead } from '@/api/hooks/conversations';
 import { useCurrentUserId } from '@/auth/sessionStore';
+import { useIsForeground } from '@/lib/useIsForeground';
 import { useConnectivity } from '@/state/connectivity';
 
 import { findSequenceAboveGap } from './messageSync';
@@ -14,9 +14,7 @@ export function useReadMarker(conversation: Conversation, messages: Message[]): 
   const userId = useCurrentUserId();
   const { mutate: markRead } = useMarkConversationRead();
   const isScreenFocused = useIsFocused();
-  const isAppInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isAppInForeground = useIsForeground();
   const isOnline = useConnectivity() === 'online';
 
   const sequence = messages.find((message) => message.sender_id !== userId)?.sequence ?? 0;

@@ -7,7 +7,7 @@ import type {
 } from '@/api/generated';
 import { formatCount, joinDetails } from '@/lib/text';
 
-export const TYPE_LABELS: Record<CommunityType, string> = {
+const TYPE_LABELS: Record<CommunityType, string> = {
   neighborhood: 'Neighborhood',
   university: 'University',
   club: 'Book club',

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { requestConfirmation } from '@/components/confirmation';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
+import { showStorageErrorToast } from '@/outbox/showStorageErrorToast';
 import { spacing } from '@/theme/metrics';
 
 import { discardFailedWrites, retryFailedWrites } from './libraryActions';
 import { findFailedEntry, type LibraryWrite, type LocalItem } from './localItems';
-import { showStorageErrorToast } from './useSaveLibraryItem';
 
 const FAILURE_TEXTS: Record<LibraryWrite['type'], string> = {
   create: 'Not added.',

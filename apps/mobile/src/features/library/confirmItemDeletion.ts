@@ -1,9 +1,9 @@
 import { requestConfirmation } from '@/components/confirmation';
 import { showToast } from '@/components/toast';
+import { showStorageErrorToast } from '@/outbox/showStorageErrorToast';
 
 import { removeLibraryItem } from './libraryActions';
 import type { LocalItem } from './localItems';
-import { showStorageErrorToast } from './useSaveLibraryItem';
 
 function describeConsequence({ kind, status }: LocalItem): string {
   if (status === 'reserved') {

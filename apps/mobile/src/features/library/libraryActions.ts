@@ -42,10 +42,8 @@ function getFailedEntries(itemId: string): LibraryEntry[] {
   return getItemEntries(itemId).filter(({ status }) => status === 'failed');
 }
 
-async function discardEntries(entries: readonly LibraryEntry[]): Promise<void> {
-  for (const entry of entries) {
-    await libraryOutbox.discard(entry.id);
-  }
+function discardEntries(entries: readonly LibraryEntry[]): Promise<void> {
+  return libraryOutbox.discard(...entries.map(({ id }) => id));
 }
 
 export function findSameBookItem(

@@ -19,9 +19,6 @@ import { Outbox } from '@/outbox/Outbox';
 import type { ItemFields, LibraryWrite } from './localItems';
 import { useUploadProgressStore } from './uploadProgress';
 
-// A photo cannot always cross a slow connection within the usual timeout.
-const UPLOAD_TIMEOUT_MS = 120_000;
-
 type PhotoUpload = Extract<LibraryWrite, { type: 'uploadPhoto' }>;
 
 function buildRequestBody({ book, ...fields }: ItemFields): LibraryItemUpdateRequest {
@@ -50,7 +47,6 @@ async function uploadPhoto(
     const response = await uploadItemPhoto({
       path: { item_id: itemId, photo_id: photoId },
       body: { file: await files.createUploadPart(file) },
-      timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: ({ progress = 0 }) =>
         useUploadProgressStore.setState({ fraction: progress }),
       ...MULTIPART_REQUEST_OPTIONS,
@@ -96,8 +92,24 @@ function ignoreNotFound(error: unknown): null {
   throw error;
 }
 
+/** A refused write that a later one has replaced would hide the new state, and Retry would undo it. */
+async function discardSupersededWrites(write: LibraryWrite): Promise<void> {
+  const { type, itemId } = write;
+  const entries = libraryOutbox.getEntries();
+  const writeIndex = entries.findIndex(({ payload }) => payload === write);
+  const supersededEntries = entries.filter(
+    ({ status, payload }, index) =>
+      index < writeIndex &&
+      status === 'failed' &&
+      payload.itemId === itemId &&
+      (type === 'delete' || (type === 'update' && payload.type === 'update')),
+  );
+  await libraryOutbox.discard(...supersededEntries.map(({ id }) => id));
+}
+
 async function sendWrite(write: LibraryWrite, { files }: DeviceServices): Promise<void> {
   await cacheLibraryItem(write.itemId, await requestWrite(write, files));
+  await discardSupersededWrites(write);
   const pendingEntries = libraryOutbox.getEntries().filter(({ status }) => status === 'pending');
   // Only after the last write of a series, such as a scanned shelf.
   if (pendingEntries.length === 1) {

@@ -2,12 +2,9 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { showToast } from '@/components/toast';
 import { KIND_LABELS } from '@/features/books/labels';
+import { showStorageErrorToast } from '@/outbox/showStorageErrorToast';
 
 import { isDuplicateItem, type ItemInput, saveLibraryItem } from './libraryActions';
-
-export function showStorageErrorToast(): void {
-  showToast("Couldn't save on this phone. Free up some space and try again.", { tone: 'danger' });
-}
 
 async function saveWithToast(input: ItemInput): Promise<void> {
   const kindLabel = KIND_LABELS[input.kind];

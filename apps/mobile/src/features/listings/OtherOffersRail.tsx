@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import type { ItemSummary, UserSummary } from '@/api/generated';
-import { CoverRail } from '@/components/CoverRail';
+import { CoverCarousel } from '@/components/CoverCarousel';
 import { SectionHeader } from '@/components/SectionHeader';
 import { getCoverSource } from '@/features/books/bookText';
 import { getFirstName } from '@/lib/text';
@@ -34,7 +34,7 @@ export function OtherOffersRail({ owner, offers }: OtherOffersRailProps) {
         title={`More from ${getFirstName(owner.display_name)}`}
         action={{ label: 'See all', onPress: openProfile }}
       />
-      <CoverRail items={items} />
+      <CoverCarousel items={items} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useEffect, useMemo, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '@/components/Chip';
@@ -11,12 +11,13 @@ import { Icon } from '@/components/Icon';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useBottomBarOffset } from '@/components/useBottomClearance';
+import { useBottomBarOffset } from '@/components/useBottomPadding';
+import { useCompactWindow } from '@/components/useCompactWindow';
 import { CONDITION_LABELS, KIND_LABELS } from '@/features/books/labels';
 import { useLibrary } from '@/features/library/useLibrary';
 import { formatCount, joinDetails } from '@/lib/text';
 import { createStyles } from '@/theme/createStyles';
-import { COMPACT_WINDOW_WIDTH, MIN_TARGET_SIZE, radii, spacing } from '@/theme/metrics';
+import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/metrics';
 
 import { SaveBatchButton } from './SaveBatchButton';
 import type { ScanBatchStore } from './scanBatchStore';
@@ -50,7 +51,7 @@ export function ScanTray({
     [scans, kind, libraryItems],
   );
   const listRef = useRef<FlashListRef<(typeof rows)[number]>>(null);
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const { isNarrow } = useCompactWindow();
   const newestIsbn = scans[0]?.isbn;
 
   useEffect(() => {
@@ -68,7 +69,7 @@ export function ScanTray({
           onPress={() => onExpandedChange(!isExpanded)}
           style={styles.title}
         >
-          <Text variant={isCompact ? 'control' : 'subheading'} style={styles.titleText}>
+          <Text variant={isNarrow ? 'control' : 'subheading'} style={styles.titleText}>
             {title}
           </Text>
           <Icon icon={isExpanded ? ChevronDown : ChevronUp} size={18} color="textSecondary" />

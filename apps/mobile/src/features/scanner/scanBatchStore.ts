@@ -5,6 +5,7 @@ import type { BookChoice } from '@/features/books/bookChoice';
 import { DEFAULT_CONDITION } from '@/features/library/libraryActions';
 import { readAccountValue, writeAccountValue } from '@/lib/accountStorage';
 import { generateUuid } from '@/lib/uuid';
+import { showStorageErrorToast } from '@/outbox/showStorageErrorToast';
 
 const STORAGE_KEY = 'scanBatch';
 
@@ -37,7 +38,9 @@ export async function openScanBatch(
   const store = createStore<ScanBatch>(() =>
     storedBatch?.scans.length ? storedBatch : { kind, condition: DEFAULT_CONDITION, scans: [] },
   );
-  store.subscribe((batch) => void writeAccountValue(userId, STORAGE_KEY, batch));
+  store.subscribe((batch) => {
+    writeAccountValue(userId, STORAGE_KEY, batch).catch(showStorageErrorToast);
+  });
   return store;
 }
 

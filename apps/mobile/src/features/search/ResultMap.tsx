@@ -7,7 +7,7 @@ import { useCurrentUser } from '@/api/hooks/me';
 import { useSearchMap } from '@/api/hooks/search';
 import { Banner } from '@/components/Banner';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { useBottomClearance } from '@/components/useBottomClearance';
+import { useBottomPadding } from '@/components/useBottomPadding';
 import { ClusterMap } from '@/features/map/ClusterMap';
 import { type Coordinates, isSamePosition } from '@/lib/geo';
 import { useIsOnline } from '@/lib/useIsOnline';
@@ -28,7 +28,7 @@ export const ResultMap = memo(function ResultMap({ topInset, ...search }: Result
   const { text, filters } = search;
   const ownPosition = useCurrentUser().position;
   const isOnline = useIsOnline();
-  const bottomClearance = useBottomClearance();
+  const bottomClearance = useBottomPadding();
   const criteria = buildSearchCriteria(text, filters);
   const mapQuery = useSearchMap(criteria);
   const [selectedPositions, setSelectedPositions] = useState<Coordinates[]>([]);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { getErrorText } from '@/api/errorText';
-import { useRunImport } from '@/api/hooks/transfers';
+import { useImportJob } from '@/api/hooks/transfers';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ScreenLayout } from '@/components/ScreenLayout';
@@ -17,7 +17,7 @@ import type { UploadedImport } from './ImportSourceCard';
 export function ImportSteps({ upload, onClose }: { upload: UploadedImport; onClose: () => void }) {
   const { id, shelves, row_count } = upload.libraryImport;
   const [choices, setChoices] = useState(() => getSuggestedChoices(shelves));
-  const { mutation, progress } = useRunImport(id);
+  const { mutation, progress } = useImportJob(id);
   const selectedRowCount = countSelectedRows(choices);
 
   function runImport() {

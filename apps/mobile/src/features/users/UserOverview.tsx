@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Me, UserSummary } from '@/api/generated';
-import { StatTile } from '@/components/StatTile';
+import { MetricCard } from '@/components/MetricCard';
 import { Text } from '@/components/Text';
 import { getLanguageName } from '@/features/books/languages';
 import { formatList, formatNumber } from '@/lib/text';
@@ -31,9 +31,9 @@ export function UserOverview({ user, languages, offeredCount, details }: UserOve
         </View>
       </View>
       <View style={styles.stats}>
-        <StatTile value={formatRating(user)} label="Rating" />
-        <StatTile value={formatNumber(user.exchanges_done)} label="Swaps" />
-        <StatTile
+        <MetricCard value={formatRating(user)} label="Rating" />
+        <MetricCard value={formatNumber(user.exchanges_done)} label="Swaps" />
+        <MetricCard
           value={offeredCount === undefined ? '–' : formatNumber(offeredCount)}
           label="Offered"
         />

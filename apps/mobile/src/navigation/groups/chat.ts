@@ -4,7 +4,7 @@ import { MeetingScreen } from '@/screens/chat/MeetingScreen';
 import { ProposalScreen } from '@/screens/chat/ProposalScreen';
 import { RateScreen } from '@/screens/chat/RateScreen';
 
-import type { ScreenGroup } from '../screenDefinition';
+import { type ScreenGroup, SLIDE_UP_OPTIONS } from '../screenDefinition';
 
 export type ChatParamList = {
   Chat: { conversationId: string } | { userId: string; proposal?: ProposalPrefill };
@@ -13,11 +13,9 @@ export type ChatParamList = {
   Rate: { exchangeId: string };
 };
 
-const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
-
 export const chatScreens: ScreenGroup<ChatParamList> = {
   Chat: { getComponent: () => ChatScreen, path: 'chats/:conversationId' },
-  Proposal: { getComponent: () => ProposalScreen, options: FORM_OPTIONS },
-  Meeting: { getComponent: () => MeetingScreen, options: FORM_OPTIONS },
-  Rate: { getComponent: () => RateScreen, options: FORM_OPTIONS },
+  Proposal: { getComponent: () => ProposalScreen, options: SLIDE_UP_OPTIONS },
+  Meeting: { getComponent: () => MeetingScreen, options: SLIDE_UP_OPTIONS },
+  Rate: { getComponent: () => RateScreen, options: SLIDE_UP_OPTIONS },
 };

@@ -6,7 +6,7 @@ import { CreateBoardPostScreen } from '@/screens/communities/CreateBoardPostScre
 import { CreateCommunityScreen } from '@/screens/communities/CreateCommunityScreen';
 import { EditCommunityScreen } from '@/screens/communities/EditCommunityScreen';
 
-import type { ScreenGroup } from '../screenDefinition';
+import { type ScreenGroup, SLIDE_UP_OPTIONS } from '../screenDefinition';
 
 export type CommunitiesParamList = {
   CommunityDetail: { communityId: string; tab?: CommunityTab };
@@ -16,12 +16,10 @@ export type CommunitiesParamList = {
   CreateBoardPost: { communityId: string; kind?: BoardPostKind };
 };
 
-const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
-
 export const communitiesScreens: ScreenGroup<CommunitiesParamList> = {
   CommunityDetail: { getComponent: () => CommunityDetailScreen, path: 'communities/:communityId' },
   CommunityMembers: { getComponent: () => CommunityMembersScreen },
-  CreateCommunity: { getComponent: () => CreateCommunityScreen, options: FORM_OPTIONS },
-  EditCommunity: { getComponent: () => EditCommunityScreen, options: FORM_OPTIONS },
-  CreateBoardPost: { getComponent: () => CreateBoardPostScreen, options: FORM_OPTIONS },
+  CreateCommunity: { getComponent: () => CreateCommunityScreen, options: SLIDE_UP_OPTIONS },
+  EditCommunity: { getComponent: () => EditCommunityScreen, options: SLIDE_UP_OPTIONS },
+  CreateBoardPost: { getComponent: () => CreateBoardPostScreen, options: SLIDE_UP_OPTIONS },
 };

@@ -1,12 +1,12 @@
 import type { LibraryItemKind } from '@/api/generated';
 import { ScannerScreen } from '@/screens/scanner/ScannerScreen';
 
-import type { ScreenGroup } from '../screenDefinition';
+import { type ScreenGroup, SLIDE_UP_OPTIONS } from '../screenDefinition';
 
 export type ScannerParamList = {
   Scanner: { purpose: 'add' | 'search'; mode?: 'single' | 'batch'; kind?: LibraryItemKind };
 };
 
 export const scannerScreens: ScreenGroup<ScannerParamList> = {
-  Scanner: { getComponent: () => ScannerScreen, options: { animation: 'slide_from_bottom' } },
+  Scanner: { getComponent: () => ScannerScreen, options: SLIDE_UP_OPTIONS },
 };

@@ -1,5 +1,5 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useIsPhoneSignInAvailable } from '@/api/hooks/auth';
 import { useSessionStore } from '@/auth/sessionStore';
@@ -7,17 +7,18 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
-import { useBottomBarOffset } from '@/components/useBottomClearance';
+import { useBottomBarOffset } from '@/components/useBottomPadding';
+import { useCompactWindow } from '@/components/useCompactWindow';
 import { CoverGrid } from '@/features/auth/CoverGrid';
 import { LinkPrompt } from '@/features/auth/LinkPrompt';
 import type { RootScreenProps } from '@/navigation/types';
 import { createStyles } from '@/theme/createStyles';
-import { COMPACT_WINDOW_WIDTH, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const styles = useStyles();
   const paddingBottom = useBottomBarOffset();
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const { isNarrow } = useCompactWindow();
   const isPhoneSignInAvailable = useIsPhoneSignInAvailable();
   const hasSessionExpired = useSessionStore((session) => session.hasExpired);
 
@@ -26,7 +27,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
       <CoverGrid />
       <View style={[styles.content, { paddingBottom }]}>
         <Logo hasWordmark />
-        <Text variant={isCompact ? 'heading' : 'display'} style={styles.headline}>
+        <Text variant={isNarrow ? 'heading' : 'display'} style={styles.headline}>
           Your next book is a few streets away.
         </Text>
         <Text color="textSecondary" style={styles.description}>

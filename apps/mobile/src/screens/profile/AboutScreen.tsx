@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { CREDITS, STORED_DATA } from '@/features/profile/aboutContent';
 import { spacing } from '@/theme/metrics';
 
-import { version } from '../../../package.json';
+import { version } from '../../../app.json';
 
 export function AboutScreen() {
   return (

@@ -4,6 +4,7 @@ import { queryClient } from '@/api/queryClient';
 import { PhoneCodeScreen } from '@/screens/auth/PhoneCodeScreen';
 import { PhoneSignInScreen } from '@/screens/auth/PhoneSignInScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { pressButton } from '@tests/support/controls';
 import { renderScreen } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
 
@@ -42,7 +43,7 @@ test('a rate-limited request leads to the code that was already sent', async () 
   fireEvent.changeText(screen.getByLabelText('Phone number'), PHONE);
   await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
 
-  await userEvent.press(await screen.findByRole('button', { name: 'I have a code' }));
+  await pressButton('I have a code');
 
   expect(onNavigate).toHaveBeenCalledWith('PhoneCode', expect.objectContaining({ phone: PHONE }));
 });
@@ -87,7 +88,7 @@ test('a new code can be requested once a minute has passed', async () => {
   expect(screen.queryByRole('button', { name: 'Send a new code' })).not.toBeOnTheScreen();
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 
   expect(await screen.findByText('You can ask for a new code in 60 s.')).toBeOnTheScreen();
   expect(requests).toHaveLength(1);

@@ -6,16 +6,19 @@ import {
   buildExchange,
   buildMessage,
   CONVERSATION_ID,
+  MEETING,
 } from '@tests/fixtures/chat';
-import { setOnline } from '@tests/support/environment';
+import { pressButton, pressByRole } from '@tests/support/controls';
+import { setAppState, setOnline } from '@tests/support/environment';
 import { renderScreen } from '@tests/support/render';
 import { renderApp } from '@tests/support/renderApp';
-import { buildPage, mockApi } from '@tests/support/server';
+import { buildPage, mockApi, respondWithError } from '@tests/support/server';
 
+import { hasExchangeVersion } from '@/api/hooks/exchanges';
 import { hasMessagesUpTo } from '@/api/hooks/messages';
 import { ConversationListScreen } from '@/screens/chat/ConversationListScreen';
 
-import { layOutTimeline, mockChat, press } from './support';
+import { layOutTimeline, mockChat } from './support';
 
 function mockList(conversation) {
   mockApi('get', '/conversations/counts', { exchanges: 1, unread: 1 });
@@ -38,7 +41,7 @@ test('a row opens its chat', async () => {
   mockList(buildConversation({ last_message: buildMessage(1) }));
   const { onNavigate } = await renderScreen(ConversationListScreen);
 
-  await press(/Ana Ruiz/);
+  await pressButton(/Ana Ruiz/);
 
   expect(onNavigate).toHaveBeenCalledWith('Chat', { conversationId: CONVERSATION_ID });
 });
@@ -47,7 +50,7 @@ test('a filter has its own empty state', async () => {
   mockList(buildConversation({ last_message: buildMessage(1) }));
   await renderScreen(ConversationListScreen);
 
-  await press(/Unread/, 'radio');
+  await pressByRole('radio', /Unread/);
 
   expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
 });
@@ -71,9 +74,54 @@ test('a recent chat that was never opened is readable offline', async () => {
   await waitFor(() => expect(hasMessagesUpTo(CONVERSATION_ID, 2)).toBe(true));
   await setOnline(false);
 
-  await press(/Chats/, 'tab');
-  await press(/Ana Ruiz/);
+  await pressByRole('tab', /Chats/);
+  await pressButton(/Ana Ruiz/);
   await layOutTimeline();
 
   expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+});
+
+describe('the meeting of a chat that was never opened', () => {
+  const exchange = buildExchange({ state: 'meeting_set', meeting: MEETING });
+  const messages = [buildCard(1, exchange)];
+
+  beforeEach(() => {
+    mockChat({ messages, exchanges: [exchange] });
+    mockList(buildConversation({ exchange, last_message: messages[0] }));
+  });
+
+  function waitForMessages() {
+    return waitFor(() => expect(hasMessagesUpTo(CONVERSATION_ID, 1)).toBe(true));
+  }
+
+  function waitForExchange() {
+    return waitFor(() => expect(hasExchangeVersion(exchange)).toBe(true));
+  }
+
+  test('is readable after an offline cold start', async () => {
+    const { restart } = await renderApp();
+    await waitForMessages();
+    await waitForExchange();
+    await setOnline(false);
+
+    await restart();
+    await pressByRole('tab', /Chats/);
+    await pressButton(/Ana Ruiz/);
+    await layOutTimeline();
+
+    expect(await screen.findByText('National Library')).toBeOnTheScreen();
+  });
+
+  test('is fetched at the next foreground if only its messages arrived', async () => {
+    const failedRequests = mockApi('get', '/exchanges', respondWithError(503, 'server_error'));
+    await renderApp();
+    await waitForMessages();
+    await waitFor(() => expect(failedRequests.length).toBeGreaterThanOrEqual(2));
+    await setAppState('background');
+    mockApi('get', '/exchanges', buildPage([exchange]));
+
+    await setAppState('active');
+
+    await waitForExchange();
+  });
 });

@@ -1,20 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { socketServer } from '@tests/fakes/socketServer';
-import { buildCard, buildExchange, CONVERSATION_ID, PEER_ID } from '@tests/fixtures/chat';
+import { buildCard, buildExchange, CONVERSATION_ID, MEETING, PEER_ID } from '@tests/fixtures/chat';
+import { pressButton, pressByRole } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
 import { getCurrentRoute } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
 
 import type { Exchange } from '@/api/generated';
 
-import { layOutTimeline, mockChat, press, renderChat } from './support';
-
-const MEETING = {
-  label: 'National Library',
-  starts_at: '2027-03-28T16:00:00Z',
-  local_time: '2027-03-28T18:00',
-  pin: { lat: -34.9, lng: -56.18 },
-};
+import { layOutTimeline, mockChat, renderChat } from './support';
 
 async function openExchange(overrides: Partial<Exchange> = {}) {
   const exchange = buildExchange(overrides);
@@ -35,7 +29,7 @@ test('accepting shows the reservation without any socket event', async () => {
   const { advanceExchange } = await openExchange();
   mockApi('post', '/exchanges/:id/accept', () => advanceExchange({ state: 'accepted' }));
 
-  await press('Accept');
+  await pressButton('Accept');
 
   expect(await screen.findByText('Ana accepted. Both books are reserved.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
@@ -45,7 +39,7 @@ test('losing the race for a book says that it is already promised', async () => 
   await openExchange();
   mockApi('post', '/exchanges/:id/accept', respondWithError(409, 'item_reserved'));
 
-  await press('Accept');
+  await pressButton('Accept');
 
   expect(await screen.findByText('This book is already promised')).toBeOnTheScreen();
 });
@@ -55,7 +49,7 @@ test('an action says that it needs a connection', async () => {
   await screen.findByRole('button', { name: 'Accept' });
   await setOnline(false);
 
-  await press('Accept');
+  await pressButton('Accept');
 
   expect(await screen.findByText(/Try again when you have a connection/)).toBeOnTheScreen();
 });
@@ -81,11 +75,11 @@ describe('the meeting form', () => {
   test('sends the picked wall clock with the label and the pin', async () => {
     await openExchange({ state: 'meeting_set', meeting: MEETING });
     const requests = mockApi('put', '/exchanges/:id/meeting', buildExchange());
-    await press('Change meeting');
+    await pressButton('Change meeting');
 
-    await press('Time: 18:00');
+    await pressButton('Time: 18:00');
     fireEvent(screen.getByTestId('date-time-picker'), 'change', new Date('2027-03-28T09:30Z'));
-    await press('Send meeting');
+    await pressButton('Send meeting');
 
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('Chat'));
     expect(requests[0]?.body).toEqual({
@@ -99,10 +93,10 @@ describe('the meeting form', () => {
     await openExchange({ state: 'accepted' });
     const fields = { local_time: ['Choose a time in the future.'] };
     mockApi('put', '/exchanges/:id/meeting', respondWithError(400, 'invalid_input', fields));
-    await press('Set meeting');
+    await pressButton('Set meeting');
 
     fireEvent.changeText(await screen.findByLabelText('Place'), 'Café Brasilero');
-    await press('Send meeting');
+    await pressButton('Send meeting');
 
     expect(await screen.findByText('Choose a time in the future.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Place')).toHaveDisplayValue('Café Brasilero');
@@ -126,9 +120,9 @@ test("Rate opens when the peer's mark completes the exchange", async () => {
 describe('a completed exchange', () => {
   test('needs stars before a rating is sent', async () => {
     await openExchange({ state: 'completed', can_rate: true });
-    await press('Leave a rating');
+    await pressButton('Leave a rating');
 
-    await press('Send rating');
+    await pressButton('Send rating');
 
     expect(await screen.findByText('Choose from 1 to 5 stars.')).toBeOnTheScreen();
   });
@@ -136,11 +130,11 @@ describe('a completed exchange', () => {
   test('is rated with stars and a comment', async () => {
     const { exchange } = await openExchange({ state: 'completed', can_rate: true });
     const requests = mockApi('post', '/ratings', {});
-    await press('Leave a rating');
+    await pressButton('Leave a rating');
 
-    await press('4 stars', 'radio');
+    await pressByRole('radio', '4 stars');
     fireEvent.changeText(screen.getByLabelText('Comment'), 'On time.');
-    await press('Send rating');
+    await pressButton('Send rating');
 
     await screen.findByText('Rating sent');
     expect(requests[0]?.body).toEqual({ exchange_id: exchange.id, stars: 4, comment: 'On time.' });
@@ -154,7 +148,7 @@ describe('a completed exchange', () => {
       photos: [],
     }));
 
-    await press('Start reading');
+    await pressButton('Start reading');
 
     await waitFor(() =>
       expect(requests[0]?.body).toMatchObject({ kind: 'reading', book_id: exchange.give_book.id }),

@@ -8,12 +8,13 @@ import {
   PEER_ID,
 } from '@tests/fixtures/chat';
 import { buildTokenPair, CURRENT_USER_ID } from '@tests/fixtures/users';
+import { pressButton } from '@tests/support/controls';
 import { setAppState, setOnline } from '@tests/support/environment';
 import { mockApi, respondWithError } from '@tests/support/server';
 
 import * as touchableModule from '@/components/Touchable';
 
-import { layOutTimeline, mockChat, press, renderChat, sendText } from './support';
+import { layOutTimeline, mockChat, renderChat, sendText } from './support';
 
 async function openChat(overrides = {}) {
   const chat = mockChat({ messages: buildMessages(2), ...overrides });
@@ -118,7 +119,7 @@ describe('a refused message', () => {
   test('is sent by Retry', async () => {
     const chat = await sendRefusedMessage();
 
-    await press('Retry');
+    await pressButton('Retry');
 
     await waitFor(() => expect(listBodies(chat)).toContain('Hello?'));
   });
@@ -126,7 +127,7 @@ describe('a refused message', () => {
   test('is removed by Discard', async () => {
     await sendRefusedMessage();
 
-    await press('Discard');
+    await pressButton('Discard');
 
     await waitFor(() => expect(screen.queryByText('Hello?')).toBeNull());
   });
@@ -144,7 +145,7 @@ test('a live message after a gap of several pages brings the missing ones', asyn
 test('earlier messages load on request', async () => {
   await openChat({ messages: buildMessages(5), pageSize: 3 });
 
-  await press('Load earlier messages');
+  await pressButton('Load earlier messages');
 
   expect(await screen.findByText('Message 1')).toBeOnTheScreen();
 });

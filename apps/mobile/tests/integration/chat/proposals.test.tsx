@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildBook, buildItemSummary, buildListing } from '@tests/fixtures/books';
 import { buildExchange, CONVERSATION_ID, PEER_ID } from '@tests/fixtures/chat';
+import { pressButton, pressByRole } from '@tests/support/controls';
 import { buildPage, mockApi } from '@tests/support/server';
 
-import { mockChat, press, renderChat } from './support';
+import { mockChat, renderChat } from './support';
 
 const ownItem = buildItemSummary({ book: buildBook({ title: 'Middlemarch' }) });
 const peerItem = buildListing();
@@ -29,7 +30,7 @@ test('a chat opened from a match proposes its swap in one press', async () => {
   });
   await screen.findByText('The Great Gatsby for Middlemarch');
 
-  await press('Propose swap');
+  await pressButton('Propose swap');
 
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Propose swap' })).toBeNull());
   expect(requests.map(({ body }) => body)).toEqual([
@@ -41,9 +42,9 @@ test("a chat opened from a listing asks only for the user's own book", async () 
   const requests = mockProposals();
   await renderChat({ userId: PEER_ID, proposal: { theirItemId: peerItem.id } });
 
-  await press('Make a proposal');
-  await press(/Middlemarch/, 'radio');
-  await press('Propose swap');
+  await pressButton('Make a proposal');
+  await pressByRole('radio', /Middlemarch/);
+  await pressButton('Propose swap');
 
   await waitFor(() => expect(requests[0]?.body).toMatchObject({ return_item_id: peerItem.id }));
 });
@@ -55,10 +56,10 @@ test.each([
   const requests = mockProposals();
   await renderChat();
 
-  await press('Exchange actions');
-  await press(menuLabel);
-  await press(new RegExp(item.book.title), 'radio');
-  await press(submitLabel);
+  await pressButton('Exchange actions');
+  await pressButton(menuLabel);
+  await pressByRole('radio', new RegExp(item.book.title));
+  await pressButton(submitLabel);
 
   await waitFor(() =>
     expect(requests[0]?.body).toMatchObject({ give_item_id: item.id, return_item_id: null }),

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { socketServer } from '@tests/fakes/socketServer';
 import { buildConversation, buildMessage, CONVERSATION_ID } from '@tests/fixtures/chat';
 import { CURRENT_USER_ID } from '@tests/fixtures/users';
+import { pressButton } from '@tests/support/controls';
 import { renderScreen } from '@tests/support/render';
 import { buildPage, mockApi } from '@tests/support/server';
 
@@ -63,11 +64,7 @@ export async function layOutTimeline() {
   fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', { nativeEvent: { layout } });
 }
 
-export async function press(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 export async function sendText(text: string) {
   fireEvent.changeText(await screen.findByLabelText('Message'), text);
-  await press('Send');
+  await pressButton('Send');
 }

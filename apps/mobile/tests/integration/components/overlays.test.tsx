@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
@@ -8,11 +8,8 @@ import { requestConfirmation } from '@/components/confirmation';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { showToast } from '@/components/toast';
 import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
+import { pressButton } from '@tests/support/controls';
 import { getCurrentRoute, renderComponent, renderScreen } from '@tests/support/render';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function OpenActionSheet({ onEdit = () => {} }) {
   const [isOpen, setIsOpen] = useState(true);

@@ -2,12 +2,14 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { setCurrentUser } from '@/api/hooks/me';
-import { clearSession, signIn } from '@/auth/session';
+import { clearSession } from '@/auth/session';
 import { navigationRef } from '@/navigation/navigationRef';
-import { buildMe, buildTokenPair } from '@tests/fixtures/users';
+import { buildMe } from '@tests/fixtures/users';
+import { pressButton } from '@tests/support/controls';
 import { getCurrentRoute, navigateTo } from '@tests/support/render';
 import { renderApp } from '@tests/support/renderApp';
 import { mockApi } from '@tests/support/server';
+import { signInAs } from '@tests/support/session';
 
 const LISTING_URL = 'shelfhop://listings/item-1';
 const LISTING_ROUTE = { name: 'ListingDetail', params: { itemId: 'item-1' } };
@@ -19,11 +21,6 @@ function waitForRoute(route) {
 async function receiveLink(url: string) {
   const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
   await act(async () => listener({ url }));
-}
-
-async function signInAs(me) {
-  mockApi('get', '/me', me);
-  await act(() => signIn(buildTokenPair(me)));
 }
 
 test.each([
@@ -91,7 +88,7 @@ test('a screen that crashes offers a way back to Home', async () => {
 
   // The screen requires params, so it throws while rendering.
   await navigateTo('ListingDetail', undefined);
-  await userEvent.press(await screen.findByRole('button', { name: 'Back to Home' }));
+  await pressButton('Back to Home');
 
   await waitForRoute({ name: 'Home' });
   consoleError.mockRestore();

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -10,6 +9,7 @@ import { getCurrentUserId } from '@/auth/sessionStore';
 import { Button } from '@/components/Button';
 import { QueryStateView } from '@/components/QueryStateView';
 import { Text } from '@/components/Text';
+import { getAccountDatabase } from '@/lib/accountStorage';
 import { useConnectivity } from '@/state/connectivity';
 import { socketServer } from '@tests/fakes/socketServer';
 import { buildMe, buildTokenPair, CURRENT_USER_ID } from '@tests/fixtures/users';
@@ -142,7 +142,7 @@ describe('after sign-out', () => {
   });
 
   test('storage holds nothing of the account', async () => {
-    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+    expect(await getAccountDatabase(CURRENT_USER_ID).getAllKeys()).toEqual([]);
   });
 
   test("the next account does not see the previous account's data", async () => {

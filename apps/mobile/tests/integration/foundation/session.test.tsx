@@ -1,14 +1,16 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { getMe } from '@/api/generated';
-import { signIn, signOut } from '@/auth/session';
+import { signOut } from '@/auth/session';
 import { getCurrentUserId } from '@/auth/sessionStore';
+import { getMessageDraft, setMessageDraft } from '@/features/chat/messageDrafts';
 import { Outbox } from '@/outbox/Outbox';
 import { countUnsentEntries, OUTBOXES } from '@/outbox/outboxes';
-import { buildMe, buildTokenPair } from '@tests/fixtures/users';
+import { buildMe } from '@tests/fixtures/users';
 import { setOnline } from '@tests/support/environment';
 import { renderComponent } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
+import { signInAs } from '@tests/support/session';
 
 const send = jest.fn();
 const outbox = new Outbox<string>({ name: 'test', send });
@@ -23,11 +25,6 @@ async function renderWithUnsentEntry() {
 function revokeTokens() {
   mockApi('get', '/me', respondWithError(401, 'not_authenticated'));
   mockApi('post', '/auth/*', respondWithError(401, 'not_authenticated'));
-}
-
-async function signInAs(me) {
-  mockApi('get', '/me', me);
-  await act(() => signIn(buildTokenPair(me)));
 }
 
 test('unsent entries are sent when the network returns', async () => {
@@ -86,6 +83,28 @@ describe('after a forced sign-out with an unsent entry', () => {
     await outbox.flush();
 
     expect(send).not.toHaveBeenCalled();
+  });
+});
+
+describe('after a forced sign-out with a message draft', () => {
+  beforeEach(async () => {
+    await renderComponent(<></>);
+    setMessageDraft('conversation-1', 'How about Sat');
+    revokeTokens();
+    await act(() => Promise.allSettled([getMe()]));
+    await waitFor(() => expect(getCurrentUserId()).toBeNull());
+  });
+
+  test('the same account has it', async () => {
+    await signInAs(buildMe());
+
+    expect(getMessageDraft('conversation-1')).toBe('How about Sat');
+  });
+
+  test('another account does not', async () => {
+    await signInAs(buildMe({ id: 'other-user' }));
+
+    expect(getMessageDraft('conversation-1')).toBe('');
   });
 });
 

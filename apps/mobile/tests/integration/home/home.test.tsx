@@ -1,23 +1,25 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
+import { queryClient } from '@/api/queryClient';
+import { clearSession } from '@/auth/session';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MatchListScreen } from '@/screens/home/MatchListScreen';
 import { socketServer } from '@tests/fakes/socketServer';
 import { buildBook, buildItemSummary } from '@tests/fixtures/books';
 import { buildMatch, buildMatchPage } from '@tests/fixtures/discovery';
+import { buildMe } from '@tests/fixtures/users';
+import { pressButton } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
 import { renderScreen } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
+import { signInAs } from '@tests/support/session';
 
 const EMPTY_TEXT = 'Add books you offer or want to see matches';
 
 function renderHome(...matches) {
   mockApi('get', '/matches', buildMatchPage(matches));
   return renderScreen(HomeScreen);
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Home', () => {
@@ -96,6 +98,16 @@ describe('Home', () => {
     expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
   });
 
+  test('shows cached matches on a warm start before any request returns', async () => {
+    const { restart } = await renderHome(buildMatch());
+    await screen.findByText('Ana Ruiz');
+    mockApi('get', '/*', () => new Promise(() => {}));
+
+    await restart();
+
+    expect(screen.getByText('Ana Ruiz')).toBeOnTheScreen();
+  });
+
   test('loads matches after Retry', async () => {
     mockApi('get', '/matches', respondWithError(400, 'malformed_request'));
     await renderScreen(HomeScreen);
@@ -132,6 +144,26 @@ describe('dismissal', () => {
     await pressButton('Undo');
 
     expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
+  });
+
+  test("a failure after a change of account does not restore the previous account's card", async () => {
+    let failRequest;
+    const failure = new Promise((resolve) => (failRequest = () => resolve(HttpResponse.error())));
+    const requests = mockApi('put', '/matches/:id/dismissal', () => failure);
+    await renderHome(buildMatch());
+    await pressButton('Dismiss match with Ana Ruiz');
+    await waitFor(() => expect(requests).toHaveLength(1));
+    const [dismissal] = queryClient.getMutationCache().getAll();
+    await act(clearSession);
+    mockApi('get', '/matches', buildMatchPage([]));
+    await signInAs(buildMe({ id: 'other-user' }));
+    await screen.findByText(EMPTY_TEXT);
+    mockApi('get', '/matches', () => new Promise(() => {}));
+
+    failRequest();
+
+    await waitFor(() => expect(dismissal.state.status).toBe('error'));
+    expect(screen.queryByText('Ana Ruiz')).toBeNull();
   });
 
   test('keeps the card and explains when offline', async () => {

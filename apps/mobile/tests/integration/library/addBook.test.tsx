@@ -4,10 +4,11 @@ import { HttpResponse } from 'msw';
 import { AddBookScreen } from '@/screens/library/AddBookScreen';
 import { LibraryScreen } from '@/screens/library/LibraryScreen';
 import { buildBook } from '@tests/fixtures/books';
+import { pressButton, typeText } from '@tests/support/controls';
 import { navigateTo, renderScreen } from '@tests/support/render';
 import { buildPage, mockApi, respondWithError } from '@tests/support/server';
 
-import { buildItem, mockCreation, mockLibrary, pressButton, typeText } from './support';
+import { buildItem, mockCreation, mockLibrary } from './support';
 
 const ISBN = '9780141441146';
 const JANE_EYRE = buildBook({ title: 'Jane Eyre', authors: ['Charlotte Brontë'], isbn13: ISBN });

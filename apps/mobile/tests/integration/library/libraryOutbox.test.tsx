@@ -1,15 +1,20 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { invalidateLibrary } from '@/api/hooks/library';
-import { type ItemInput, saveLibraryItem } from '@/features/library/libraryActions';
+import {
+  type ItemInput,
+  removeLibraryItem,
+  saveLibraryItem,
+} from '@/features/library/libraryActions';
 import { libraryOutbox } from '@/features/library/libraryOutbox';
 import { LibraryScreen } from '@/screens/library/LibraryScreen';
 import { buildBook } from '@tests/fixtures/books';
+import { pressButton } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
 import { renderScreen } from '@tests/support/render';
 import { buildPage, mockApi, respondWithError } from '@tests/support/server';
 
-import { buildItem, mockCreation, mockLibrary, pressButton } from './support';
+import { buildItem, mockCreation, mockLibrary } from './support';
 
 const PHOTO = {
   photoId: 'photo-1',
@@ -133,4 +138,34 @@ test('the local file of a photo is deleted after its upload', async () => {
   await saveItem('Emma', { addedPhotos: [PHOTO] });
 
   await waitFor(() => expect(deviceServices.files.deleteFile).toHaveBeenCalledWith(PHOTO.file));
+});
+
+test('an accepted edit replaces an earlier refused edit of the item', async () => {
+  mockLibrary([buildItem('Emma', { id: 'Emma' })]);
+  mockApi('put', '/library-items/:id', ({ body }) =>
+    body.kind === 'wanted'
+      ? respondWithError(409, 'duplicate_item')
+      : buildItem('Emma', { id: 'Emma', kind: body.kind }),
+  );
+  await renderScreen(LibraryScreen);
+  await screen.findByRole('button', { name: /^Emma/ });
+  await setOnline(false);
+  await saveItem('Emma', { kind: 'wanted' });
+  await saveItem('Emma', { kind: 'read' });
+
+  await setOnline(true);
+
+  await waitForEmptyOutbox();
+});
+
+test('an item that is added and deleted offline stays deleted when its creation is refused', async () => {
+  await renderEmptyLibrary();
+  mockRefusal();
+  await setOnline(false);
+  await saveItem('Emma');
+  await act(() => removeLibraryItem('Emma'));
+
+  await setOnline(true);
+
+  expect(await screen.findByText('Nothing on offer yet')).toBeOnTheScreen();
 });

@@ -1,12 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import * as bookRowModule from '@/features/books/BookRow';
 import { LibraryScreen } from '@/screens/library/LibraryScreen';
 import { socketServer } from '@tests/fakes/socketServer';
+import { pressButton, typeText } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
 import { renderScreen } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
 
-import { buildItem, mockLibrary, pressButton, typeText } from './support';
+import { buildItem, mockLibrary } from './support';
 
 test('a row shows its condition, status and want count', async () => {
   mockLibrary([buildItem('Moby Dick', { condition: 'like_new', want_count: 3 })]);
@@ -114,6 +116,19 @@ describe('with 5,000 items', () => {
     const rowMenus = await screen.findAllByLabelText(/^Options for/);
 
     expect(rowMenus.length).toBeLessThan(30);
+  });
+
+  test('typing a text that every visible row matches renders no row', async () => {
+    const bookRowSpy = jest.spyOn(bookRowModule, 'BookRow');
+    await renderScreen(LibraryScreen);
+    await screen.findByLabelText('Options for Title 0');
+    const renderCount = bookRowSpy.mock.calls.length;
+
+    await typeText('Search Offered', 'Title');
+
+    expect(renderCount).toBeGreaterThan(0);
+    expect(bookRowSpy).toHaveBeenCalledTimes(renderCount);
+    bookRowSpy.mockRestore();
   });
 
   test('the last item can be found after an offline restart', async () => {

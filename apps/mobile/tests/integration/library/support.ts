@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { LibraryItem } from '@/api/generated';
 import { buildBook, buildItemSummary } from '@tests/fixtures/books';
 import { buildPage, mockApi } from '@tests/support/server';
@@ -28,12 +26,4 @@ export function mockCreation() {
   return mockApi('post', '/library-items', ({ body }) =>
     buildItem(body.book?.title ?? 'Catalog book', { id: body.id, kind: body.kind }),
   );
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }

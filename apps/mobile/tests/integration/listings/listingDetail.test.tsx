@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ListingDetailScreen } from '@/screens/listings/ListingDetailScreen';
 import { buildBook, buildItemSummary, buildListing } from '@tests/fixtures/books';
 import { buildUserSummary, CURRENT_USER_ID } from '@tests/fixtures/users';
+import { pressButton } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
 import { getCurrentRoute, renderScreen } from '@tests/support/render';
 import { buildPage, mockApi, respondWithError } from '@tests/support/server';
@@ -35,10 +36,6 @@ function renderListing(response: object = buildDetail()) {
     name: 'ListingDetail',
     params: { itemId: listing.id },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => mockWantedItems([]));

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { UserProfileScreen } from '@/screens/listings/UserProfileScreen';
 import { buildBook, buildItemSummary } from '@tests/fixtures/books';
 import { buildUserSummary } from '@tests/fixtures/users';
+import { pressButton, pressByRole } from '@tests/support/controls';
 import { renderScreen } from '@tests/support/render';
 import { buildPage, mockApi, respondWithError } from '@tests/support/server';
 
@@ -24,10 +25,6 @@ function mockItems(path: string, itemsByKind: object) {
 function renderProfile(response: object = profile) {
   mockApi('get', '/users/:id', response);
   return renderScreen(UserProfileScreen, { params: { userId: user.id } });
-}
-
-async function selectTab(name: RegExp) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
 }
 
 beforeEach(() => {
@@ -57,8 +54,8 @@ test('a wanted book that the viewer offers opens a proposal', async () => {
   mockItems('/library-items', { offered: [ownOffer] });
   const { onNavigate } = await renderProfile();
 
-  await selectTab(/Wanted/);
-  await userEvent.press(await screen.findByRole('button', { name: 'Offer yours: Middlemarch' }));
+  await pressByRole('tab', /Wanted/);
+  await pressButton('Offer yours: Middlemarch');
 
   expect(onNavigate).toHaveBeenCalledWith('Chat', {
     userId: user.id,
@@ -72,7 +69,7 @@ test('the Ratings tab lists received ratings', async () => {
   mockApi('get', '/users/:id/ratings', buildPage([rating]));
   await renderProfile();
 
-  await selectTab(/Ratings/);
+  await pressByRole('tab', /Ratings/);
 
   expect(await screen.findByText('On time.')).toBeOnTheScreen();
 });
@@ -88,7 +85,7 @@ test('a user without offers has an empty state', async () => {
 test('Message opens the chat with the user', async () => {
   const { onNavigate } = await renderProfile();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Message Ana' }));
+  await pressButton('Message Ana');
 
   expect(onNavigate).toHaveBeenCalledWith('Chat', { userId: user.id });
 });

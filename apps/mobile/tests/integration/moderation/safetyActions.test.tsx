@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { ReportSheet } from '@/features/moderation/ReportSheet';
 import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 import { buildUserSummary, CURRENT_USER_ID } from '@tests/fixtures/users';
+import { pressButton } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
 import { renderComponent } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
@@ -26,10 +27,6 @@ function SafetyMenu({ user = ANA, onBlocked = () => {} }) {
       <ReportSheet />
     </>
   );
-}
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function fillReport() {

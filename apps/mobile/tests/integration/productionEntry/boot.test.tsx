@@ -1,3 +1,4 @@
+import notifee from '@notifee/react-native';
 import { act, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
@@ -6,6 +7,7 @@ import { CREDENTIALS_STORAGE_KEY } from '@/auth/credentials';
 import { createNativeDeviceServices } from '@/device/native/createNativeDeviceServices';
 import { NativeMapSurface } from '@/device/native/NativeMapSurface';
 import { secureStorage } from '@/device/native/secureStorage';
+import { createFakeDeviceServices } from '@tests/fakes/createFakeDeviceServices';
 import { buildBook, buildListing } from '@tests/fixtures/books';
 import { buildCredentials, buildMe } from '@tests/fixtures/users';
 import '@tests/support/environment';
@@ -41,6 +43,7 @@ const BOOK = buildBook({ title: 'Emma', isbn13: '9781250313195' });
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../../index');
 const [registeredName, getRootComponent] = registerComponent.mock.calls[0];
+const backgroundHandlerCount = jest.mocked(notifee.onBackgroundEvent).mock.calls.length;
 
 async function launchApp() {
   const Root = getRootComponent();
@@ -70,6 +73,10 @@ afterEach(() => secureStorage.removeItem(CREDENTIALS_STORAGE_KEY));
 
 test('registers the name that the native projects launch', () => {
   expect(registeredName).toBe('Shelfhop');
+});
+
+test('handles background notification events before any component mounts', () => {
+  expect(backgroundHandlerCount).toBe(1);
 });
 
 test('a guest starts on Welcome', async () => {
@@ -120,7 +127,10 @@ test('Listing Detail renders with the native image component', async () => {
 test.each([true, false])(
   'with hasGoogleMapsKey %s, react-native-maps is used only where it works',
   (hasGoogleMapsKey) => {
-    const { MapSurface } = createNativeDeviceServices({ serverUrl: SERVER_URL, hasGoogleMapsKey });
+    const { MapSurface } = createNativeDeviceServices(
+      { serverUrl: SERVER_URL, hasGoogleMapsKey },
+      createFakeDeviceServices().localNotifications,
+    );
 
     expect(MapSurface === NativeMapSurface).toBe(Platform.OS === 'ios' || hasGoogleMapsKey);
   },

@@ -1,8 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
 import { ProfileSetupScreen } from '@/screens/profile/ProfileSetupScreen';
 import { buildMe } from '@tests/fixtures/users';
+import { pressButton } from '@tests/support/controls';
 import { getCurrentRoute, renderScreen } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
 
@@ -16,10 +17,6 @@ const newUser = buildMe({
   position: null,
   is_profile_complete: false,
 });
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderSetup(positionResult: any = { status: 'located', position: POSITION }) {
   const location = { getApproximatePosition: async () => positionResult };

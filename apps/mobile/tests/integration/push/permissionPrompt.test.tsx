@@ -1,9 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { Button } from '@/components/Button';
 import { NotificationPermissionBanner } from '@/push/NotificationPermissionBanner';
 import { useNotificationPermissionPrompt } from '@/push/useNotificationPermissionPrompt';
 import { createFakeDeviceServices } from '@tests/fakes/createFakeDeviceServices';
+import { pressButton } from '@tests/support/controls';
 import { renderComponent } from '@tests/support/render';
 
 function SendButton() {
@@ -18,10 +19,6 @@ async function renderWithStatus(status: string, element = <SendButton />) {
     deviceServices: { localNotifications },
   });
   return { ...deviceServices, permission: localNotifications.permission };
-}
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 test('the system prompt follows the explanation', async () => {

@@ -1,18 +1,11 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
 import { mockApi, respondWithError } from '@tests/support/server';
 
 import { buildItem, mockCreation, mockLibrary } from '../library/support';
-import {
-  EMMA,
-  mockCatalog,
-  ODYSSEY,
-  pressButton,
-  renderScanner,
-  scanBarcodes,
-  UNKNOWN_ISBN,
-} from './support';
+import { EMMA, mockCatalog, ODYSSEY, renderScanner, scanBarcodes, UNKNOWN_ISBN } from './support';
 
 async function selectOption(name: string) {
   await fireEventAsync.press(await screen.findByRole('radio', { name }));

@@ -2,10 +2,11 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { AddBookScreen } from '@/screens/library/AddBookScreen';
 import { createFakeDeviceServices } from '@tests/fakes/createFakeDeviceServices';
+import { pressButton } from '@tests/support/controls';
 import { setAppState } from '@tests/support/environment';
 import { getCurrentRoute, navigateTo } from '@tests/support/render';
 
-import { EMMA, mockCatalog, pressButton, renderScanner, scanBarcodes } from './support';
+import { EMMA, mockCatalog, renderScanner, scanBarcodes } from './support';
 
 const NON_BOOK_BARCODE = '0884912129741';
 const EmptyScreen = () => null;

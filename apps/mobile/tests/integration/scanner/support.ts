@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ScannerScreen } from '@/screens/scanner/ScannerScreen';
 import { buildBook } from '@tests/fixtures/books';
@@ -37,8 +37,4 @@ export function renderScanner(
 export async function scanBarcodes(...values: (string | null)[]) {
   const { onBarcode } = (await screen.findByTestId('barcode-view')).props;
   await act(async () => values.forEach((value) => onBarcode(value)));
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }

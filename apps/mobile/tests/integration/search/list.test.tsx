@@ -8,11 +8,12 @@ import { delay, http } from 'msw';
 
 import { SearchScreen } from '@/screens/search/SearchScreen';
 import { buildSearchPage, buildSearchResult } from '@tests/fixtures/discovery';
+import { pressByRole } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
 import { navigateTo, renderScreen } from '@tests/support/render';
 import { mockApi, server } from '@tests/support/server';
 
-import { enterSearchText, findResult, pressByRole } from './helpers';
+import { enterSearchText, findResult } from './support';
 
 const ISBN = '9781250313195';
 const RESULTS = [buildSearchResult('Emma'), buildSearchResult('Walden', { is_wanted: true })];

@@ -3,11 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTileGridSurface } from '@/device/tileGrid/createTileGridSurface';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 import { buildSearchPage, buildSearchResult } from '@tests/fixtures/discovery';
+import { pressByRole } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
 import { renderScreen } from '@tests/support/render';
 import { mockApi } from '@tests/support/server';
 
-import { findResult, pressByRole } from './helpers';
+import { findResult } from './support';
 
 const CELL = { lat: -34.9, lng: -56.18, count: 2 };
 

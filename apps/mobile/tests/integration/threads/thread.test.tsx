@@ -62,7 +62,7 @@ test('an own post that also arrives as an event is shown once', async () => {
   await screen.findByLabelText('Join the discussion');
   await emitPost(post);
 
-  expect(requests[0]?.body).toEqual({ text: 'He dies.', is_spoiler: true });
+  expect(requests[0]?.body).toEqual({ id: expect.any(String), text: 'He dies.', is_spoiler: true });
   expect(await screen.findAllByRole('button', { name: 'Spoiler. Tap to show' })).toHaveLength(1);
 });
 

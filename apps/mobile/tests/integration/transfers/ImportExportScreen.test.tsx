@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { ImportExportScreen } from '@/screens/transfers/ImportExportScreen';
+import { pressButton } from '@tests/support/controls';
 import { renderScreen } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
 
@@ -29,10 +30,6 @@ const COMPLETED_IMPORT = {
     failures: [{ row_number: 4, text: 'Ann Vale', error: 'missing_title' }],
   },
 };
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function chooseFile({ file = FILE, response = UPLOADED_IMPORT as object } = {}) {
   const uploadRequests = mockApi('post', '/imports', response);

@@ -22,3 +22,12 @@ test('both projects register the deep link scheme', () => {
   expect(infoPlist).toMatch(/CFBundleURLSchemes<\/key>\s*<array>\s*<string>shelfhop</);
   expect(androidManifest).toContain('android:scheme="shelfhop"');
 });
+
+test.each([
+  ['android/app/build.gradle', /versionName "(.+)"/g],
+  ['ios/Shelfhop.xcodeproj/project.pbxproj', /MARKETING_VERSION = (.+);/g],
+])('%s has the version that About shows', (relativePath, pattern) => {
+  const versions = [...readProjectFile(relativePath).matchAll(pattern)].map(([, match]) => match);
+
+  expect(new Set(versions)).toEqual(new Set([JSON.parse(readProjectFile('app.json')).version]));
+});

@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
 import { onlineManager } from '@tanstack/react-query';
 
+import { getAccountDatabase } from '@/lib/accountStorage';
 import { Outbox } from '@/outbox/Outbox';
 import { createFakeDeviceServices } from '@tests/fakes/createFakeDeviceServices';
 import { buildApiError, buildNetworkError } from '@tests/fixtures/errors';
@@ -31,9 +32,9 @@ beforeEach(() => {
   send.mockReset();
 });
 
-afterEach(async () => {
+afterEach(() => {
   jest.clearAllTimers();
-  await AsyncStorage.clear();
+  clearAllMockStorages();
 });
 
 test('entries stay pending while offline', async () => {
@@ -146,7 +147,7 @@ test('an entry stays pending when the session ends during its request', async ()
 
 test('enqueue rejects and sends nothing when storage fails', async () => {
   const outbox = await openOutbox();
-  jest.spyOn(AsyncStorage, 'setMany').mockRejectedValueOnce(new Error('Disk full'));
+  jest.spyOn(getAccountDatabase('maya'), 'setMany').mockRejectedValueOnce(new Error('Disk full'));
 
   await expect(outbox.enqueue('first')).rejects.toThrow('Disk full');
   await outbox.flush();

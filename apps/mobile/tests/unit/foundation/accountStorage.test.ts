@@ -1,21 +1,30 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
 
 import {
-  listAccountKeys,
+  getAccountDatabase,
+  readAccountEntries,
   readAccountValue,
   removeAccountValues,
-  removeOtherFormatVersions,
-  STORAGE_FORMAT_VERSION,
   writeAccountValue,
 } from '@/lib/accountStorage';
+import { STORAGE_MIGRATIONS } from '@/lib/storageMigrations';
 
 const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
+const RELEASED_MIGRATION_COUNT = STORAGE_MIGRATIONS.length;
 
 async function readStoredValues() {
-  return Object.values(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
+  const database = getAccountDatabase('maya');
+  return Object.values(await database.getMany(await database.getAllKeys()));
 }
 
-afterEach(() => AsyncStorage.clear());
+function removeTestMigrations() {
+  STORAGE_MIGRATIONS.length = RELEASED_MIGRATION_COUNT;
+}
+
+afterEach(() => {
+  clearAllMockStorages();
+  removeTestMigrations();
+});
 
 test('a value is readable only for its account', async () => {
   await writeAccountValue('maya', 'draft', { text: 'Hello' });
@@ -50,7 +59,7 @@ test('a shorter value replaces a longer one', async () => {
 
 test('a damaged value reads as missing', async () => {
   await writeAccountValue('maya', 'draft', { text: 'Hello' });
-  await AsyncStorage.setItem(`account/v${STORAGE_FORMAT_VERSION}/maya/draft#0`, '{"text":');
+  await getAccountDatabase('maya').setItem('draft#0', '{"text":');
 
   expect(await readAccountValue('maya', 'draft')).toBeNull();
 });
@@ -62,24 +71,53 @@ test("removal leaves other keys and other accounts' values", async () => {
 
   await removeAccountValues('maya', (key) => key === 'draft');
 
-  expect(await listAccountKeys('maya')).toEqual(['outbox']);
-  expect(await listAccountKeys('ana')).toEqual(['draft']);
+  expect(await readAccountEntries('maya', '')).toEqual([['outbox', 2]]);
+  expect(await readAccountEntries('ana', '')).toEqual([['draft', 3]]);
 });
 
-describe('a value of another format version', () => {
-  const oldKey = `account/v${STORAGE_FORMAT_VERSION - 1}/maya/draft`;
-
-  beforeEach(() => AsyncStorage.setMany({ [oldKey]: '1', [`${oldKey}#0`]: '"old"' }));
-
-  test('is not read', async () => {
-    expect(await readAccountValue('maya', 'draft')).toBeNull();
+test('the last write wins although the database is slower with the first', async () => {
+  const database = getAccountDatabase('maya');
+  const { setMany } = database;
+  jest.spyOn(database, 'setMany').mockImplementationOnce(async (rows) => {
+    await new Promise((resolve) => setImmediate(resolve));
+    await setMany(rows);
   });
 
-  test('is removed, and unrelated keys are not', async () => {
-    await AsyncStorage.setItem('appearance', 'dark');
+  await Promise.all([
+    writeAccountValue('maya', 'draft', 'first'),
+    writeAccountValue('maya', 'draft', 'last'),
+  ]);
 
-    await removeOtherFormatVersions();
+  expect(await readAccountValue('maya', 'draft')).toBe('last');
+});
 
-    expect(await AsyncStorage.getAllKeys()).toEqual(['appearance']);
+describe('format versions', () => {
+  function addMigration(suffix: string) {
+    STORAGE_MIGRATIONS.push((_key, value) => `${value} ${suffix}`);
+  }
+
+  test('a value passes through the migrations added since its write, in order', async () => {
+    addMigration('earlier');
+    await writeAccountValue('maya', 'draft', 'text');
+    addMigration('first');
+    addMigration('second');
+
+    expect(await readAccountValue('maya', 'draft')).toBe('text first second');
+  });
+
+  test('a dropped value does not reach later migrations', async () => {
+    await writeAccountValue('maya', 'query/me', 'text');
+    STORAGE_MIGRATIONS.push(() => null);
+    addMigration('later');
+
+    expect(await readAccountValue('maya', 'query/me')).toBeNull();
+  });
+
+  test('a value of a later release is refused', async () => {
+    addMigration('later');
+    await writeAccountValue('maya', 'draft', 'text');
+    removeTestMigrations();
+
+    await expect(readAccountValue('maya', 'draft')).rejects.toThrow(/formatVersion of "draft"/);
   });
 });

@@ -9,12 +9,12 @@ import type { BookChoice } from '@/features/books/bookChoice';
 import { resolveBookChoice } from '@/features/books/bookForm';
 import { KIND_LABELS } from '@/features/books/labels';
 import { generateUuid } from '@/lib/uuid';
+import { showStorageErrorToast } from '@/outbox/showStorageErrorToast';
 import { useNotificationPermissionPrompt } from '@/push/useNotificationPermissionPrompt';
 
 import { confirmItemDeletion } from '../confirmItemDeletion';
 import { isDuplicateItem, saveLibraryItem } from '../libraryActions';
 import type { LocalItem } from '../localItems';
-import { showStorageErrorToast } from '../useSaveLibraryItem';
 import type { ItemFormValues } from './itemForm';
 
 interface ItemSubmitOptions {

@@ -14,7 +14,7 @@ import { spacing } from '@/theme/metrics';
 
 import type { LocalItem } from '../localItems';
 import { EmptyLibrary } from './EmptyLibrary';
-import { filterItems } from './filterItems';
+import { searchItems } from './searchItems';
 import { ItemMenu } from './ItemMenu';
 import { LibraryRow } from './LibraryRow';
 
@@ -30,7 +30,7 @@ export function LibraryList({ kind, items }: LibraryListProps) {
   const { data, error, isError, isFetching, refetch } = useStoredLibraryItems(kind);
   const [searchText, setSearchText] = useState('');
   const [menuItemId, setMenuItemId] = useState<string | null>(null);
-  const visibleItems = useMemo(() => filterItems(items, searchText), [items, searchText]);
+  const visibleItems = useMemo(() => searchItems(items, searchText), [items, searchText]);
 
   const editItem = useCallback(
     ({ id }: LocalItem) => navigation.navigate('AddBook', { itemId: id }),

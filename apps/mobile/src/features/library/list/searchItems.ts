@@ -15,7 +15,7 @@ function getSearchText(book: BookChoice): string {
 }
 
 /** Keeps the items whose title, authors and ISBN contain every word of `text`. */
-export function filterItems(items: LocalItem[], text: string): LocalItem[] {
+export function searchItems(items: LocalItem[], text: string): LocalItem[] {
   const words = normalizeSearchText(text).split(' ').filter(Boolean);
   if (words.length === 0) {
     return items;

@@ -5,12 +5,12 @@ import { radii, spacing } from '@/theme/metrics';
 import { Card } from './Card';
 import { Text } from './Text';
 
-interface StatTileProps {
+interface MetricCardProps {
   value: string | number;
   label: string;
 }
 
-export function StatTile({ value, label }: StatTileProps) {
+export function MetricCard({ value, label }: MetricCardProps) {
   return (
     <Card accessible isPadded={false} style={styles.tile}>
       <Text variant="heading" role="none" numberOfLines={1}>

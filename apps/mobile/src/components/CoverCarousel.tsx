@@ -6,7 +6,7 @@ import { coverWidths, spacing } from '@/theme/metrics';
 import { Cover, type CoverSource } from './Cover';
 import { Touchable } from './Touchable';
 
-export interface CoverRailItem {
+export interface CoverCarouselItem {
   key: string;
   label: string;
   cover: CoverSource;
@@ -15,7 +15,7 @@ export interface CoverRailItem {
 }
 
 /** Mounts every item, so it suits one page of results. */
-export function CoverRail({ items }: { items: readonly CoverRailItem[] }) {
+export function CoverCarousel({ items }: { items: readonly CoverCarouselItem[] }) {
   return (
     <ScrollView
       horizontal

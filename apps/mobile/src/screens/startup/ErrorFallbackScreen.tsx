@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { useDeviceServices } from '@/device/DeviceServicesContext';
 import { createStyles } from '@/theme/createStyles';
 
-export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+export function ErrorFallbackScreen({ resetErrorBoundary }: FallbackProps) {
   const styles = useStyles();
   const { hideSplashScreen } = useDeviceServices();
   useEffect(() => void hideSplashScreen(), [hideSplashScreen]);

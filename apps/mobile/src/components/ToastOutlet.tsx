@@ -11,12 +11,12 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 import { hideToast, useToastStore } from './toast';
-import { useBottomBarOffset } from './useBottomClearance';
+import { useBottomBarOffset } from './useBottomPadding';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 6000;
 
-export function ToastHost() {
+export function ToastOutlet() {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
   // A footer is about as tall as the tab bar, so one offset clears both.

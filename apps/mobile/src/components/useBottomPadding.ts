@@ -13,7 +13,7 @@ export function useBottomBarOffset(): number {
 }
 
 /** The bottom padding that keeps content clear of the tab bar and the home bar. */
-export function useBottomClearance(): number {
+export function useBottomPadding(): number {
   const barOffset = useBottomBarOffset();
   const hasFooter = useContext(HasFooterContext);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;

@@ -1,8 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-
-export async function pressByRole(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
+import { fireEvent, screen } from '@testing-library/react-native';
 
 export function findResult(title: string) {
   return screen.findByRole('button', { name: new RegExp(title) });

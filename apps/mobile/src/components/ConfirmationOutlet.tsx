@@ -9,7 +9,7 @@ function cancelConfirmation() {
   resolveConfirmation(false);
 }
 
-export function ConfirmationHost() {
+export function ConfirmationOutlet() {
   const request = useConfirmationStore((state) => state.request);
 
   useEffect(() => cancelConfirmation, []);
