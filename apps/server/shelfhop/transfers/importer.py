@@ -67,7 +67,7 @@ class ImportResult:
 
 def run_import(import_id: UUID) -> None:
     library_import = filter_running_import(import_id).select_related("owner").first()
-    if library_import is None:
+    if library_import is None or library_import.options is None:
         return
     options = ImportOptions(**library_import.options)
     all_rows = [ImportRow(**values) for values in library_import.rows]

@@ -1,18 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
 import { OptionRow } from '@/components/OptionRow';
 import { SearchField } from '@/components/SearchField';
+import { getDeviceTimeZone } from '@/lib/locale';
 import { joinDetails } from '@/lib/text';
 import { spacing } from '@/theme/metrics';
 
 import { type City, formatCityArea } from './city';
-import { getCitySearchIndex, searchCities } from './searchCities';
+import { searchCities } from './searchCities';
+import { suggestCities } from './suggestCities';
 
 export interface CityPickerProps {
   selectedCityId?: number | null | undefined;
@@ -21,12 +23,7 @@ export interface CityPickerProps {
 
 export function CityPicker({ selectedCityId, onSelect }: CityPickerProps) {
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => searchCities(query), [query]);
-
-  // Builds the index before the first keystroke needs it.
-  useEffect(() => {
-    getCitySearchIndex();
-  }, []);
+  const matches = useMemo(() => (query.trim() ? searchCities(query) : suggestCities(getDeviceTimeZone())), [query]);
 
   const emptyView = query.trim() ? (
     <EmptyState
@@ -46,7 +43,6 @@ export function CityPicker({ selectedCityId, onSelect }: CityPickerProps) {
           onChangeText={setQuery}
           placeholder="Search cities"
           autoCapitalize="words"
-          autoFocus
         />
       </View>
       <FlashList
@@ -74,5 +70,5 @@ export function CityPicker({ selectedCityId, onSelect }: CityPickerProps) {
 const styles = StyleSheet.create({
   picker: { flex: 1, gap: spacing.sm },
   field: { paddingHorizontal: spacing.gutter },
-  list: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xxl },
+  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl },
 });
