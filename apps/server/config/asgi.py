@@ -1,11 +1,15 @@
 """One service: Socket.IO on the event loop, and Django as WSGI on a thread pool."""
 
+import gc
 import os
+from importlib import import_module
 
 import socketio
 from a2wsgi import WSGIMiddleware
 from django.conf import settings
 from django.core.wsgi import get_wsgi_application
+
+from shelfhop.cities.registry import load_cities
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 wsgi_application = get_wsgi_application()
@@ -17,3 +21,8 @@ application = socketio.ASGIApp(
     create_socket_server(),
     WSGIMiddleware(wsgi_application, workers=settings.HTTP_THREAD_COUNT),  # type: ignore[arg-type]
 )
+
+# A full collection pauses every thread. Load the long-lived objects, and exempt them from it.
+import_module(settings.ROOT_URLCONF)
+load_cities()
+gc.freeze()

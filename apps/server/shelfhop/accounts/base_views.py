@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from typing import Any, cast
 
 from django.db.models import QuerySet
@@ -7,6 +8,7 @@ from rest_framework.serializers import Serializer
 
 from shelfhop.accounts.models import User
 from shelfhop.core.pagination import DEFAULT_PAGE_SIZE
+from shelfhop.core.serialization import serialize_instance, validate_data
 
 
 class ApiView(GenericAPIView[Any]):
@@ -21,30 +23,32 @@ class ApiView(GenericAPIView[Any]):
 
     def validate_body(self, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
         is_partial = self.request.method == "PATCH"
-        return self.validate_input(serializer_class(data=self.request.data, partial=is_partial))
-
-    def validate_query(self, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
-        return self.validate_input(serializer_class(data=self.request.query_params))
-
-    def validate_input(self, serializer: Serializer[Any]) -> dict[str, Any]:
+        serializer = serializer_class(data=self.request.data, partial=is_partial)
         serializer.is_valid(raise_exception=True)
         return dict(serializer.validated_data)
 
-    def get_serializer_context(self) -> dict[str, Any]:
-        return {"viewer": getattr(self.request, "user", None)}
+    def validate_query(self, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
+        return validate_data(serializer_class, self.request.query_params)
 
     def build_response(
         self, serializer_class: type[Serializer[Any]], instance: object, *, status: int = 200
     ) -> Response:
-        serializer = serializer_class(instance, context=self.get_serializer_context())
-        return Response(serializer.data, status=status)
+        body = serialize_instance(serializer_class, instance, viewer=self.request.user)
+        return Response(body, status=status)
+
+    def build_list_response(
+        self, serializer_class: type[Serializer[Any]], rows: Iterable[object]
+    ) -> Response:
+        """Respond with `rows` as one page, and the cursor of an earlier `paginate_queryset`."""
+        viewer = self.request.user
+        return self.get_paginated_response(
+            [serialize_instance(serializer_class, row, viewer=viewer) for row in rows]
+        )
 
     def build_page_response(
         self, serializer_class: type[Serializer[Any]], queryset: QuerySet[Any]
     ) -> Response:
-        page = self.paginate_queryset(queryset)
-        serializer = serializer_class(page, many=True, context=self.get_serializer_context())
-        return self.get_paginated_response(serializer.data)
+        return self.build_list_response(serializer_class, self.paginate_queryset(queryset) or [])
 
 
 class GuestApiView(ApiView):

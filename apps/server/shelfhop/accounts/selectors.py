@@ -5,6 +5,12 @@ from django.db.models import QuerySet
 from shelfhop.accounts.models import Block, User
 from shelfhop.cities.geometry import compute_distance_km
 
+# The columns that UserSummarySerializer reads.
+USER_SUMMARY_FIELDS = (
+    *("display_name", "photo_key", "rating_avg", "rating_count", "exchanges_done"),
+    *("city_id", "cell_lat", "cell_lng", "is_location_manual", "deleted_at"),
+)
+
 
 def is_blocked_between(first_user_id: UUID, second_user_id: UUID) -> bool:
     """Read the current state, for a write that holds the users' locks."""

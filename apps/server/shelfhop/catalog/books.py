@@ -12,12 +12,12 @@ from shelfhop.catalog.models import (
     MAX_AUTHOR_COUNT,
     MAX_AUTHOR_LENGTH,
     MAX_TITLE_LENGTH,
-    MAX_WORD_LENGTH,
     Book,
     SearchWord,
     Work,
 )
 from shelfhop.catalog.provider import BookData
+from shelfhop.catalog.words import build_search_words
 from shelfhop.catalog.work_keys import build_work_key
 from shelfhop.core.text import build_search_text, normalize_text
 
@@ -48,7 +48,6 @@ def store_books(
 def insert_books(books: list[Book]) -> None:
     # Rows are inserted in key order to avoid a deadlock between overlapping inserts.
     works = {book.work_id: book.work for book in books}
-    words = {word for book in books for word in book.search_text.split()}
     Work.objects.bulk_create(
         [works[work_id] for work_id in sorted(works)], INSERT_BATCH_SIZE, ignore_conflicts=True
     )
@@ -56,9 +55,7 @@ def insert_books(books: list[Book]) -> None:
         sorted(books, key=lambda book: book.id), INSERT_BATCH_SIZE, ignore_conflicts=True
     )
     SearchWord.objects.bulk_create(
-        [SearchWord(text=word) for word in sorted(words) if len(word) <= MAX_WORD_LENGTH],
-        INSERT_BATCH_SIZE,
-        ignore_conflicts=True,
+        build_search_words(books), INSERT_BATCH_SIZE, ignore_conflicts=True
     )
 
 

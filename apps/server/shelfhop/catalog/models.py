@@ -1,6 +1,8 @@
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
+from django.db.models import Func, Value
+from django.db.models.functions import Trim
 
 from shelfhop.core.models import UUIDModel
 
@@ -8,6 +10,14 @@ MAX_TITLE_LENGTH = 300
 MAX_AUTHOR_LENGTH = 200
 MAX_AUTHOR_COUNT = 10
 MAX_WORD_LENGTH = 40
+
+# The words of `Book.search_text`.
+BOOK_WORDS = Func(
+    Trim("search_text"),
+    Value(" "),
+    function="STRING_TO_ARRAY",
+    output_field=ArrayField(models.TextField()),
+)
 
 
 class Genre(models.TextChoices):
@@ -67,6 +77,7 @@ class Book(UUIDModel):
     class Meta:
         indexes = (
             GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="book_search_text"),
+            GinIndex(BOOK_WORDS, name="book_words"),
             models.Index(fields=["normalized_title"], name="book_normalized_title"),
             models.Index(fields=["isbn13"], name="book_isbn13"),
             models.Index(
@@ -81,3 +92,7 @@ class SearchWord(models.Model):
     """Every word of every `Book.search_text`; search looks up typo corrections here."""
 
     text = models.CharField(max_length=MAX_WORD_LENGTH, primary_key=True)
+    edit_keys = ArrayField(models.TextField(), default=list)
+
+    class Meta:
+        indexes = (GinIndex(fields=["edit_keys"], name="search_word_edit_keys"),)

@@ -8,6 +8,8 @@ from shelfhop.catalog.models import Book
 
 # Bounds the cost of a query such as "the", which matches most titles.
 MAX_CANDIDATE_COUNT = 200
+# The columns that BookSerializer reads.
+BOOK_FIELDS = ("work", "isbn13", "title", "authors", "language", "genres", "cover_key")
 
 
 def get_book(book_id: UUID) -> Book:

@@ -14,11 +14,12 @@ from shelfhop.catalog.provider import BookData
 from shelfhop.core.fields import EnumField
 from shelfhop.core.images import get_thumbnail_url
 from shelfhop.core.languages import Language
+from shelfhop.core.serialization import RowSerializer
 
 MAX_SEARCH_TEXT_LENGTH = 200
 
 
-class BookSerializer(serializers.Serializer[Book]):
+class BookSerializer(RowSerializer[Book]):
     id = serializers.UUIDField()
     work_id = serializers.UUIDField()
     isbn13 = serializers.CharField(allow_null=True)

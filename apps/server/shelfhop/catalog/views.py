@@ -1,17 +1,15 @@
-from uuid import UUID
-
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from shelfhop.accounts.base_views import ApiView
-from shelfhop.catalog.selectors import get_book
 from shelfhop.catalog.serializers import (
     BookSerializer,
     CatalogSearchSerializer,
     IsbnLookupSerializer,
 )
 from shelfhop.catalog.services import lookup_isbn, search_catalog
+from shelfhop.core.serialization import validate_data
 
 
 class CatalogSearchView(ApiView):
@@ -23,17 +21,11 @@ class CatalogSearchView(ApiView):
     def get(self, request: Request) -> Response:
         text = self.validate_query(CatalogSearchSerializer)["text"]
         books = search_catalog(text=text, user=self.user)
-        return self.get_paginated_response([BookSerializer(book).data for book in books])
+        return self.build_list_response(BookSerializer, books)
 
 
 class IsbnLookupView(ApiView):
     @extend_schema(operation_id="lookup_isbn", responses=BookSerializer)
     def get(self, request: Request, isbn: str) -> Response:
-        isbn13 = self.validate_input(IsbnLookupSerializer(data={"isbn": isbn}))["isbn"]
+        isbn13 = validate_data(IsbnLookupSerializer, {"isbn": isbn})["isbn"]
         return self.build_response(BookSerializer, lookup_isbn(isbn13=isbn13, user=self.user))
-
-
-class BookView(ApiView):
-    @extend_schema(operation_id="get_book", responses=BookSerializer)
-    def get(self, request: Request, book_id: UUID) -> Response:
-        return self.build_response(BookSerializer, get_book(book_id))

@@ -5,6 +5,7 @@ from rest_framework import serializers
 from shelfhop.chat.cards import CancellationReason, ExchangeKind, ExchangeState
 from shelfhop.chat.models import MAX_MESSAGE_LENGTH, MAX_SEQUENCE, Message
 from shelfhop.core.fields import EnumField
+from shelfhop.core.serialization import RowSerializer
 
 
 class CardPayloadSerializer(serializers.Serializer[Any]):
@@ -16,7 +17,7 @@ class CardPayloadSerializer(serializers.Serializer[Any]):
     cancellation_reason = EnumField(CancellationReason, allow_null=True)
 
 
-class MessageSerializer(serializers.Serializer[Message]):
+class MessageSerializer(RowSerializer[Message]):
     id = serializers.UUIDField()
     conversation_id = serializers.UUIDField()
     sequence = serializers.IntegerField(help_text="Counts from 1 in each conversation; no gaps.")

@@ -9,6 +9,7 @@ from shelfhop.communities.errors import AdminRequiredError, MembershipRequiredEr
 from shelfhop.communities.models import BoardPost, Community, Membership
 from shelfhop.core.expressions import build_count_subquery
 from shelfhop.library.models import LISTED, LibraryItem
+from shelfhop.library.selectors import LISTING_ROWS
 from shelfhop.search.text import SearchText
 
 MEMBER_PREVIEW_SIZE = 3
@@ -23,7 +24,9 @@ class CommunityScope(models.TextChoices):
 def select_communities(user: User) -> QuerySet[Community]:
     """Return the communities visible to `user`, with the values that depend on the viewer."""
     memberships = Membership.objects.filter(community=OuterRef("id"))
-    blocked_members = memberships.filter_active().filter(user_id__in=user.blocked_user_ids)
+    blocked_members = memberships.filter_active().filter(
+        user_id__in=user.blocked_user_ids, user__is_active=True
+    )
     join_requests = memberships.visible_to(user).filter(
         state=Membership.State.PENDING, community__admin=user
     )
@@ -103,11 +106,7 @@ def list_board_posts(*, user: User, community_id: UUID, kind: str | None) -> Que
 def list_community_listings(*, user: User, community_id: UUID, text: str) -> QuerySet[LibraryItem]:
     community = get_joined_community(user=user, community_id=community_id)
     member_ids = community.memberships.filter_active().values("user")
-    items = (
-        LibraryItem.objects.visible_to(user)
-        .filter(LISTED, owner__in=member_ids)
-        .select_related("book", "owner")
-    )
+    items = LISTING_ROWS.visible_to(user).filter(LISTED, owner__in=member_ids)
     if not text:
         return items.order_by("-created_at", "-id")
     # Ordered by age, a rare text would make PostgreSQL walk every listing on the server.

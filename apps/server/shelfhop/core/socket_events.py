@@ -14,6 +14,7 @@ from rest_framework.serializers import Serializer
 from rest_framework.utils.encoders import JSONEncoder
 
 from shelfhop.core.redis import build_redis_key
+from shelfhop.core.serialization import serialize_instance
 
 # Consumed by the server processes; never delivered to a client.
 DISCONNECT_EVENT_NAME = "internal:disconnect"
@@ -62,7 +63,7 @@ def serialize_payload(
     serializer_class: type[Serializer[Any]], instance: object, *, viewer: object = None
 ) -> Any:
     """Return plain JSON values, which is all that Socket.IO can encode."""
-    representation = serializer_class(instance, context={"viewer": viewer}).data
+    representation = serialize_instance(serializer_class, instance, viewer=viewer)
     return json.loads(json.dumps(representation, cls=JSONEncoder))
 
 

@@ -6,6 +6,7 @@ from shelfhop.accounts.models import User
 from shelfhop.accounts.serializers.users import UserSummarySerializer
 from shelfhop.chat.serializers import MessageSerializer
 from shelfhop.core.fields import EnumField
+from shelfhop.core.serialization import RowSerializer
 from shelfhop.exchanges.serializers import ExchangeSerializer
 from shelfhop.inbox.selectors import ConversationFilter, ConversationStatus
 
@@ -23,7 +24,7 @@ class PeerSerializer(UserSummarySerializer):
         return None if self.is_blocked(user) else super().get_distance_km(user)
 
 
-class ConversationSerializer(serializers.Serializer[Any]):
+class ConversationSerializer(RowSerializer[Any]):
     id = serializers.UUIDField(source="participant.conversation_id")
     peer = PeerSerializer(source="participant.peer")
     status = EnumField(ConversationStatus)

@@ -31,8 +31,7 @@ class ConversationListView(ApiView):
         participants = list_participants(user=self.user, conversation_filter=query["filter"])
         page = list(self.paginate_queryset(participants) or [])
         rows = build_conversation_rows(user=self.user, participants=page)
-        serializer = ConversationSerializer(rows, many=True, context=self.get_serializer_context())
-        return self.get_paginated_response(serializer.data)
+        return self.build_list_response(ConversationSerializer, rows)
 
     @extend_schema(
         operation_id="open_conversation",

@@ -21,6 +21,10 @@ class ItemPhoto(TypedDict):
     key: str
 
 
+def build_other_owner_filter(user: User) -> Q:
+    return ~Q(owner__any=[user.id, *user.blocked_user_ids])
+
+
 class LibraryItemQuerySet(models.QuerySet["LibraryItem"]):
     def visible_to(self, user: User) -> Self:
         """The user's own items, and those that unblocked users share."""
@@ -30,7 +34,7 @@ class LibraryItemQuerySet(models.QuerySet["LibraryItem"]):
 
     def shared_with(self, user: User) -> Self:
         """Other users' visible items. Unlike `visible_to`, it can use the partial indexes."""
-        return self.filter(is_shared=True).exclude(owner_id__in=[user.id, *user.blocked_user_ids])
+        return self.filter(build_other_owner_filter(user), is_shared=True)
 
 
 class LibraryItem(UUIDModel):
@@ -84,10 +88,14 @@ class LibraryItem(UUIDModel):
     class Meta:
         indexes = (
             models.Index(
-                fields=["cell_lat", "cell_lng"],
-                include=["id", "owner", "book", "condition", "mode", "language", "genres"],
+                fields=["cell_lat", "cell_lng", "language", "condition", "mode"],
+                include=["id", "owner", "book", "genres"],
                 condition=LISTED,
                 name="item_listed_cell",
+            ),
+            # Without included columns, an owner's listings share one entry. The map counts these.
+            models.Index(
+                fields=["cell_lat", "cell_lng", "owner"], condition=LISTED, name="item_listed_owner"
             ),
             models.Index(
                 fields=["book", "cell_lat", "cell_lng"],

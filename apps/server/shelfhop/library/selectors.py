@@ -6,8 +6,19 @@ from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 
 from shelfhop.accounts.models import User
+from shelfhop.accounts.selectors import USER_SUMMARY_FIELDS
 from shelfhop.catalog.models import Book
-from shelfhop.library.models import NOT_GONE, LibraryItem
+from shelfhop.catalog.selectors import BOOK_FIELDS
+from shelfhop.library.models import LISTED, NOT_GONE, LibraryItem
+
+# The columns that ItemSummarySerializer reads.
+ITEM_SUMMARY_FIELDS = ("condition", "mode", "status", *(f"book__{name}" for name in BOOK_FIELDS))
+
+# Built once, because cloning a queryset is several times as fast as building it.
+LISTED_ITEMS = LibraryItem.objects.filter(LISTED)
+LISTING_ROWS = LibraryItem.objects.select_related("book", "owner").only(
+    "created_at", *ITEM_SUMMARY_FIELDS, *(f"owner__{name}" for name in USER_SUMMARY_FIELDS)
+)
 
 
 def build_same_book_filter(items: Sequence[LibraryItem]) -> Q:
@@ -31,11 +42,6 @@ def list_own_items(*, owner: User, kind: str) -> QuerySet[LibraryItem]:
     items = filter_own_items(owner).filter(kind=kind).order_by("-created_at", "-id")
     # Only an offered item has a want count, and the subquery takes a millisecond to build.
     return annotate_want_count(items, owner=owner) if kind == LibraryItem.Kind.OFFERED else items
-
-
-def count_own_items(owner: User) -> dict[str, int]:
-    counts = {kind: Count("kind", filter=Q(kind=kind)) for kind in LibraryItem.Kind.values}
-    return filter_own_items(owner).aggregate(**counts)
 
 
 def get_item_with_want_count(*, owner: User, item_id: UUID) -> LibraryItem:

@@ -8,6 +8,7 @@ from shelfhop.catalog.serializers import BookDetailsSerializer, BookSerializer
 from shelfhop.core.fields import EnumField
 from shelfhop.core.images import UploadedImageField, get_image_url, get_thumbnail_url
 from shelfhop.core.pagination import DEFAULT_PAGE_SIZE
+from shelfhop.core.serialization import RowSerializer
 from shelfhop.library.models import MAX_NOTE_LENGTH, ItemPhoto, LibraryItem
 
 MAX_PAGE_SIZE = 500
@@ -25,7 +26,7 @@ class ItemPhotoSerializer(serializers.Serializer[ItemPhoto]):
         return str(get_thumbnail_url(photo["key"]))
 
 
-class ItemSummarySerializer(serializers.Serializer[LibraryItem]):
+class ItemSummarySerializer(RowSerializer[LibraryItem]):
     """What any user may see of an item. Needs `select_related("book")`."""
 
     id = serializers.UUIDField()
@@ -52,13 +53,6 @@ class LibraryItemSerializer(ItemSummarySerializer):
     def get_want_count(self, item: LibraryItem) -> int:
         """How many other users in the city want the book; 0 unless the item is offered."""
         return getattr(item, "want_count", 0)
-
-
-class LibraryCountsSerializer(serializers.Serializer[dict[str, int]]):
-    offered = serializers.IntegerField()
-    wanted = serializers.IntegerField()
-    reading = serializers.IntegerField()
-    read = serializers.IntegerField()
 
 
 class LibraryItemListSerializer(serializers.Serializer[None]):

@@ -5,14 +5,15 @@ from dataclasses import dataclass, replace
 from typing import NamedTuple
 from uuid import UUID
 
-from django.contrib.postgres.aggregates import ArrayAgg
+from django.contrib.postgres.aggregates import ArrayAgg, StringAgg
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Q, QuerySet, TextField
+from django.db.models import OuterRef, Q, TextField
 from django.db.models.functions import Cast
 
 from shelfhop.accounts.models import User
 from shelfhop.catalog.models import Book
-from shelfhop.library.models import LibraryItem
+from shelfhop.cities.expressions import build_squared_distance_expression
+from shelfhop.library.models import LibraryItem, build_other_owner_filter
 from shelfhop.matching.models import MatchDismissal, MatchKind
 
 COUNTERPART_KINDS: dict[str, str] = {
@@ -21,6 +22,26 @@ COUNTERPART_KINDS: dict[str, str] = {
 }
 MATCHABLE = Q(status=LibraryItem.Status.AVAILABLE, is_shared=True)
 
+SAME_BOOKS = Book.objects.filter(Q(work=OuterRef("work")) | Q(isbn13=OuterRef("isbn13")))
+WORK_DISMISSALS = MatchDismissal.objects.filter(user=OuterRef("owner"), work=OuterRef("work"))
+OWN_ITEM_ROWS = (
+    LibraryItem.objects.filter(MATCHABLE, kind__in=COUNTERPART_KINDS)
+    .order_by("created_at")
+    .values_list(
+        "id",
+        "work_id",
+        "kind",
+        ArraySubquery(SAME_BOOKS.values("id")),
+        ArraySubquery(WORK_DISMISSALS.values("other_user_id")),
+    )
+)
+# One string is much faster than an array for PostgreSQL to write and for Python to read.
+GROUP_ROWS = (
+    LibraryItem.objects.filter(MATCHABLE)
+    .values_list("book_id", "mode")
+    .annotate(user_keys=StringAgg(Cast("owner_id", TextField()), " "))
+)
+
 # A popular book has thousands of owners, and a str loads and hashes much faster than a UUID.
 UserKey = str
 
@@ -28,6 +49,7 @@ UserKey = str
 class OwnItem(NamedTuple):
     id: UUID
     work_id: UUID
+    dismissed_user_ids: list[UUID]
 
 
 @dataclass(frozen=True, slots=True)
@@ -37,7 +59,8 @@ class CandidateGroup:
     kind: MatchKind
     book_id: UUID
     own_item: OwnItem
-    cells_by_user: dict[UserKey, tuple[int, int]]
+    # Squared, from the viewer.
+    distances_by_user: dict[UserKey, int]
     is_dismissed: bool = False
 
     @property
@@ -51,7 +74,7 @@ def find_candidate_groups(user: User) -> list[CandidateGroup]:
         for own_kind, own_items_by_book in map_books_to_own_items(user).items()
         for group in read_groups(user, own_kind=own_kind, own_items_by_book=own_items_by_book)
     ]
-    return split_dismissed_groups(user, groups) if groups else []
+    return split_dismissed_groups(groups)
 
 
 def map_books_to_own_items(user: User) -> dict[str, dict[UUID, OwnItem]]:
@@ -60,47 +83,33 @@ def map_books_to_own_items(user: User) -> dict[str, dict[UUID, OwnItem]]:
     Resolving "same Work or same ISBN" to Book ids here keeps the scan of other users' items on
     one covering index; an OR over two item columns would read the table for every row.
     """
-    same_books = Book.objects.filter(Q(work=OuterRef("work")) | Q(isbn13=OuterRef("isbn13")))
-    rows = (
-        LibraryItem.objects.filter(MATCHABLE, owner=user, kind__in=COUNTERPART_KINDS)
-        .order_by("created_at")
-        .values_list("id", "work_id", "kind", ArraySubquery(same_books.values("id")))
-    )
     own_items_by_kind: dict[str, dict[UUID, OwnItem]] = defaultdict(dict)
-    for item_id, work_id, kind, book_ids in rows:
+    for item_id, work_id, kind, book_ids, dismissed_ids in OWN_ITEM_ROWS.filter(owner=user.id):
         for book_id in book_ids:
-            own_items_by_kind[kind].setdefault(book_id, OwnItem(item_id, work_id))
+            own_items_by_kind[kind].setdefault(book_id, OwnItem(item_id, work_id, dismissed_ids))
     return own_items_by_kind
 
 
-def filter_counterpart_items(user: User, *, own_kind: str, city_id: int) -> QuerySet[LibraryItem]:
-    """Return the items of other users that can match an item of `own_kind`."""
-    return LibraryItem.objects.shared_with(user).filter(
-        status=LibraryItem.Status.AVAILABLE, kind=COUNTERPART_KINDS[own_kind], city_id=city_id
-    )
+def build_counterpart_filter(user: User, *, own_kind: str, city_id: int) -> Q:
+    """Select, among `MATCHABLE` items, those that can match `user`'s item of `own_kind`."""
+    return Q(build_other_owner_filter(user), kind=COUNTERPART_KINDS[own_kind], city_id=city_id)
 
 
 def read_groups(
     user: User, *, own_kind: str, own_items_by_book: dict[UUID, OwnItem]
 ) -> list[CandidateGroup]:
-    rows = (
-        filter_counterpart_items(user, own_kind=own_kind, city_id=user.city_id)
-        .filter(book_id__in=own_items_by_book)
-        .values_list("book_id", "mode")
-        .annotate(
-            user_keys=ArrayAgg(Cast("owner_id", TextField())),
-            cell_lats=ArrayAgg("cell_lat"),
-            cell_lngs=ArrayAgg("cell_lng"),
-        )
-    )
+    rows = GROUP_ROWS.filter(
+        build_counterpart_filter(user, own_kind=own_kind, city_id=user.city_id),
+        book__any=list(own_items_by_book),
+    ).annotate(distances=ArrayAgg(build_squared_distance_expression(user.cell)))
     return [
         CandidateGroup(
             kind=get_one_way_kind(own_kind=own_kind, mode=mode),
             book_id=book_id,
             own_item=own_items_by_book[book_id],
-            cells_by_user=dict(zip(user_keys, zip(cell_lats, cell_lngs, strict=True), strict=True)),
+            distances_by_user=dict(zip(user_keys.split(), distances, strict=True)),
         )
-        for book_id, mode, user_keys, cell_lats, cell_lngs in rows
+        for book_id, mode, user_keys, distances in rows
     ]
 
 
@@ -110,17 +119,16 @@ def get_one_way_kind(*, own_kind: str, mode: str | None) -> MatchKind:
     return MatchKind.EXCHANGE_OFFER if mode == LibraryItem.Mode.EXCHANGE else MatchKind.GIFT
 
 
-def split_dismissed_groups(user: User, groups: list[CandidateGroup]) -> list[CandidateGroup]:
-    """Move the users whom `user` dismissed for a group's Work into a group of their own."""
-    dismissed_keys_by_work: dict[UUID, set[UserKey]] = defaultdict(set)
-    dismissals = MatchDismissal.objects.filter(user=user).values_list("work_id", "other_user_id")
-    for work_id, other_user_id in dismissals:
-        dismissed_keys_by_work[work_id].add(str(other_user_id))
-
+def split_dismissed_groups(groups: list[CandidateGroup]) -> list[CandidateGroup]:
+    """Move the users who were dismissed for a group's Work into a group of their own."""
     dismissed_groups = []
     for group in groups:
-        dismissed_keys = dismissed_keys_by_work[group.own_item.work_id] & group.cells_by_user.keys()
+        dismissed_keys = group.distances_by_user.keys() & map(
+            str, group.own_item.dismissed_user_ids
+        )
         if dismissed_keys:
-            cells_by_user = {key: group.cells_by_user.pop(key) for key in dismissed_keys}
-            dismissed_groups.append(replace(group, cells_by_user=cells_by_user, is_dismissed=True))
+            distances_by_user = {key: group.distances_by_user.pop(key) for key in dismissed_keys}
+            dismissed_groups.append(
+                replace(group, distances_by_user=distances_by_user, is_dismissed=True)
+            )
     return groups + dismissed_groups

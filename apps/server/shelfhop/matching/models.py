@@ -27,7 +27,7 @@ class MatchDismissal(UUIDModel):
     class Meta:
         constraints = (
             models.UniqueConstraint(
-                fields=["user", "other_user", "work"], name="match_dismissal_unique"
+                fields=["user", "work", "other_user"], name="match_dismissal_unique"
             ),
         )
 

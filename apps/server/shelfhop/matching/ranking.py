@@ -6,7 +6,6 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from shelfhop.cities.geometry import Cell, compute_cell_size
 from shelfhop.matching.candidates import CandidateGroup, UserKey
 from shelfhop.matching.models import MatchKind
 
@@ -34,7 +33,7 @@ class RankedMatch:
 
 
 def collect_user_keys(groups: Iterable[CandidateGroup]) -> set[UserKey]:
-    return set().union(*(group.cells_by_user for group in groups))
+    return set().union(*(group.distances_by_user for group in groups))
 
 
 def find_mutual_user_keys(groups: list[CandidateGroup]) -> set[UserKey]:
@@ -49,18 +48,16 @@ def find_undismissed_user_keys(groups: list[CandidateGroup]) -> set[UserKey]:
 def get_display_priority(group: CandidateGroup) -> tuple[bool, bool, int, int, UUID]:
     """A card shows a book that is new to the viewer, then a gift, then the rarest one."""
     kind_index = KIND_INDEXES[group.kind]
-    user_count = len(group.cells_by_user)
+    user_count = len(group.distances_by_user)
     return (not group.is_offer, group.is_dismissed, kind_index, user_count, group.book_id)
 
 
-def rank_matches(
-    groups: list[CandidateGroup], *, origin: Cell, start: int, stop: int
-) -> list[RankedMatch]:
+def rank_matches(groups: list[CandidateGroup], *, start: int, stop: int) -> list[RankedMatch]:
     """Return the matches from index `start` up to `stop`."""
     groups = sorted(groups, key=get_display_priority)
     capped_sort_keys = [
         (index // MAX_MATCHES_PER_WORK, *sort_key)
-        for sort_keys in build_sort_keys_by_work(groups, origin=origin).values()
+        for sort_keys in build_sort_keys_by_work(groups, limit=stop).values()
         for index, sort_key in enumerate(heapq.nsmallest(stop, sort_keys))
     ]
     page_sort_keys = heapq.nsmallest(stop, capped_sort_keys)[start:]
@@ -68,33 +65,35 @@ def rank_matches(
 
 
 def build_sort_keys_by_work(
-    groups: list[CandidateGroup], *, origin: Cell
+    groups: list[CandidateGroup], *, limit: int
 ) -> dict[UUID, list[SortKey]]:
-    """Assign each user to the Work of the first of `groups` that holds them."""
+    """Assign each user to the Work of the first of `groups` that holds them.
+
+    Only the nearest `limit` users of each group and kind can reach the page.
+    """
     mutual_keys = find_mutual_user_keys(groups)
     unassigned_keys = find_undismissed_user_keys(groups)
-    mutual_index = KIND_INDEXES[MatchKind.MUTUAL]
-    origin_lat, origin_lng = origin
-    cell_height, cell_width = compute_cell_size(origin)
 
     sort_keys_by_work: dict[UUID, list[SortKey]] = defaultdict(list)
     for group in groups:
-        one_way_index = KIND_INDEXES[group.kind]
-        sort_keys_by_work[group.own_item.work_id] += [
-            (
-                mutual_index if user_key in mutual_keys else one_way_index,
-                ((lat - origin_lat) * cell_height) ** 2 + ((lng - origin_lng) * cell_width) ** 2,
-                user_key,
-            )
-            for user_key, (lat, lng) in group.cells_by_user.items()
-            if user_key in unassigned_keys
-        ]
-        unassigned_keys.difference_update(group.cells_by_user)
+        group_keys = unassigned_keys.intersection(group.distances_by_user)
+        unassigned_keys -= group_keys
+        for kind, user_keys in [
+            (MatchKind.MUTUAL, group_keys & mutual_keys),
+            (group.kind, group_keys - mutual_keys),
+        ]:
+            distances = map(group.distances_by_user.__getitem__, user_keys)
+            sort_keys_by_work[group.own_item.work_id] += [
+                (KIND_INDEXES[kind], distance, user_key)
+                for distance, user_key in heapq.nsmallest(
+                    limit, zip(distances, user_keys, strict=True)
+                )
+            ]
     return sort_keys_by_work
 
 
 def build_ranked_match(user_key: UserKey, groups: list[CandidateGroup]) -> RankedMatch:
-    user_groups = [group for group in groups if user_key in group.cells_by_user]
+    user_groups = [group for group in groups if user_key in group.distances_by_user]
     return RankedMatch(
         user_id=UUID(user_key),
         offer_groups=[group for group in user_groups if group.is_offer],

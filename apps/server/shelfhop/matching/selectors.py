@@ -5,18 +5,27 @@ from uuid import UUID
 from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from shelfhop.accounts.models import User
+from shelfhop.accounts.selectors import USER_SUMMARY_FIELDS
 from shelfhop.catalog.models import Book
-from shelfhop.library.models import LISTED, LibraryItem
-from shelfhop.library.selectors import build_same_book_filter
+from shelfhop.library.models import LibraryItem
+from shelfhop.library.selectors import ITEM_SUMMARY_FIELDS, LISTED_ITEMS, build_same_book_filter
 from shelfhop.matching.candidates import (
     COUNTERPART_KINDS,
     MATCHABLE,
     CandidateGroup,
-    filter_counterpart_items,
+    build_counterpart_filter,
     find_candidate_groups,
 )
 from shelfhop.matching.models import MatchKind
 from shelfhop.matching.ranking import RankedMatch, find_undismissed_user_keys, rank_matches
+
+USER_SUMMARIES = User.objects.only(*USER_SUMMARY_FIELDS)
+DISPLAYED_ITEMS = LISTED_ITEMS.select_related("book").only("owner", *ITEM_SUMMARY_FIELDS)
+SAME_BOOK_WANTS = LibraryItem.objects.filter(
+    Q(work=OuterRef("work")) | Q(isbn13=OuterRef("isbn13")),
+    kind=LibraryItem.Kind.WANTED,
+    status=LibraryItem.Status.AVAILABLE,
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -41,7 +50,7 @@ class MatchPage:
 
 def list_matches(*, user: User, start: int, stop: int) -> MatchPage:
     groups = find_candidate_groups(user)
-    ranked_matches = rank_matches(groups, origin=user.cell, start=start, stop=stop)
+    ranked_matches = rank_matches(groups, start=start, stop=stop)
     return MatchPage(
         matches=load_matches(ranked_matches) if ranked_matches else [],
         total_count=len(find_undismissed_user_keys(groups)),
@@ -49,7 +58,8 @@ def list_matches(*, user: User, start: int, stop: int) -> MatchPage:
 
 
 def load_matches(ranked_matches: list[RankedMatch]) -> list[Match]:
-    users = User.objects.in_bulk([ranked.user_id for ranked in ranked_matches])
+    user_ids = [ranked.user_id for ranked in ranked_matches]
+    users = {user.id: user for user in USER_SUMMARIES.filter(id__any=user_ids)}
     items = load_displayed_items(ranked_matches)
     items_by_id = {item.id: item for item in items}
     # Of several copies, the last one in the dict is the one that can be given away.
@@ -82,13 +92,12 @@ def load_matches(ranked_matches: list[RankedMatch]) -> list[Match]:
 def load_displayed_items(ranked_matches: list[RankedMatch]) -> list[LibraryItem]:
     with_offer = [ranked for ranked in ranked_matches if ranked.offer_groups]
     is_their_item = Q(
-        owner_id__in=[ranked.user_id for ranked in with_offer],
-        book_id__in=[ranked.offer_groups[0].book_id for ranked in with_offer],
+        owner__any=[ranked.user_id for ranked in with_offer],
+        book__any=[ranked.offer_groups[0].book_id for ranked in with_offer],
     )
     with_want = [ranked for ranked in ranked_matches if ranked.want_groups]
-    is_my_item = Q(id__in=[ranked.want_groups[0].own_item.id for ranked in with_want])
-    items = LibraryItem.objects.filter(LISTED, is_their_item | is_my_item)
-    return list(items.select_related("book"))
+    is_my_item = Q(id__any=[ranked.want_groups[0].own_item.id for ranked in with_want])
+    return list(DISPLAYED_ITEMS.filter(is_their_item | is_my_item))
 
 
 def count_works(groups: list[CandidateGroup]) -> int:
@@ -97,13 +106,7 @@ def count_works(groups: list[CandidateGroup]) -> int:
 
 def build_is_wanted_expression(*, user: User) -> Exists:
     """Return an annotation for `LibraryItem` rows: whether `user` wants the row's book."""
-    wanted_items = LibraryItem.objects.filter(
-        Q(work=OuterRef("work")) | Q(isbn13=OuterRef("isbn13")),
-        owner=user,
-        kind=LibraryItem.Kind.WANTED,
-        status=LibraryItem.Status.AVAILABLE,
-    )
-    return Exists(wanted_items)
+    return Exists(SAME_BOOK_WANTS.filter(owner=user.id))
 
 
 def list_offers_wanted_by(*, owner: User, user: User) -> QuerySet[LibraryItem]:
@@ -123,10 +126,10 @@ def find_affected_user_ids(
         if not own_items:
             continue
         same_books = Book.objects.filter(build_same_book_filter(own_items))
-        counterpart_items = filter_counterpart_items(owner, own_kind=own_kind, city_id=city_id)
-        user_ids.update(
-            counterpart_items.filter(book__in=same_books)
-            .values_list("owner_id", flat=True)
-            .distinct()
+        counterpart_items = LibraryItem.objects.filter(
+            MATCHABLE,
+            build_counterpart_filter(owner, own_kind=own_kind, city_id=city_id),
+            book__in=same_books,
         )
+        user_ids.update(counterpart_items.values_list("owner_id", flat=True).distinct())
     return user_ids

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from shelfhop.accounts.serializers.users import UserSummarySerializer
 from shelfhop.core.fields import EnumField
+from shelfhop.core.serialization import RowSerializer
 from shelfhop.library.serializers import ItemSummarySerializer
 from shelfhop.matching.models import MatchKind
 from shelfhop.matching.selectors import Match
@@ -13,7 +14,7 @@ class MatchQuerySerializer(serializers.Serializer[Any]):
     cursor = serializers.CharField(required=False)
 
 
-class MatchSerializer(serializers.Serializer[Match]):
+class MatchSerializer(RowSerializer[Match]):
     user = UserSummarySerializer()
     kind = EnumField(MatchKind)
     score = serializers.IntegerField(help_text="2 for a mutual match, otherwise 1.")

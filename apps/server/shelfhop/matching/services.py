@@ -21,7 +21,7 @@ def dismiss_match(*, user: User, other_user_id: UUID) -> None:
     work_ids = {
         group.own_item.work_id
         for group in find_candidate_groups(user)
-        if str(other_user_id) in group.cells_by_user
+        if str(other_user_id) in group.distances_by_user
     }
     if not work_ids:
         raise NotFoundError(f"There is no match with user_id {other_user_id}.")

@@ -16,6 +16,7 @@ from shelfhop.accounts.models import User
 from shelfhop.accounts.permissions import require_complete_profile
 from shelfhop.core.errors import ApiError, MalformedRequestError, ServerError
 from shelfhop.core.exception_handling import convert_exception
+from shelfhop.core.serialization import validate_data
 from shelfhop.core.socket_events import ClientEvent, serialize_payload
 
 logger = structlog.get_logger(__name__)
@@ -71,10 +72,9 @@ async def dispatch_event(
         require_complete_profile(user)
         if len(arguments) != 1 or not isinstance(arguments[0], dict):
             raise MalformedRequestError(f"{event.name} takes one object as its payload.")
-        serializer = event.payload_serializer(data=arguments[0])
-        serializer.is_valid(raise_exception=True)
+        payload = validate_data(event.payload_serializer, arguments[0])
 
-        result = event_handlers[event](SocketRequest(user, socket_id, serializer.validated_data))
+        result = event_handlers[event](SocketRequest(user, socket_id, payload))
         if event.result_serializer is None:
             return {}
         return serialize_payload(event.result_serializer, result, viewer=user)

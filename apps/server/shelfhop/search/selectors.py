@@ -6,16 +6,19 @@ from uuid import UUID
 from django.db.models import Count, Q, QuerySet
 
 from shelfhop.accounts.models import User
-from shelfhop.cities.geometry import DISTANCE_UNITS_PER_KM, Cell
+from shelfhop.cities.expressions import build_squared_distance_expression
+from shelfhop.cities.geometry import DISTANCE_UNITS_PER_KM, convert_to_degrees
 from shelfhop.core.pagination import build_keyset_filter
-from shelfhop.library.models import LibraryItem
+from shelfhop.library.models import LibraryItem, build_other_owner_filter
+from shelfhop.library.selectors import LISTED_ITEMS, LISTING_ROWS
 from shelfhop.matching.selectors import build_is_wanted_expression
 from shelfhop.search.area import SearchArea
 from shelfhop.search.criteria import DEFAULT_RADIUS_KM, SearchCriteria
-from shelfhop.search.text import SearchText, TextFilter
+from shelfhop.search.text import TextFilter
 
 ORDERING = ("squared_distance", "id")
-EXPANSION_STEPS_KM = (2, 8)
+# Covers only the cell at the centre, which fills a page in a dense city.
+FIRST_STEP_KM = 0.5
 MAX_NEARBY_COUNT = 1000
 CORRECTED_FILTER_INDEX = -1
 
@@ -24,7 +27,7 @@ class SearchPosition(NamedTuple):
     """A listing's sort key. `filter_index` names the text filter that found it."""
 
     filter_index: int
-    squared_distance: float
+    squared_distance: int
     item_id: UUID
 
 
@@ -35,15 +38,14 @@ class SearchPage:
     is_corrected: bool
 
 
-def build_text_filter(text: str) -> Q:
-    """Return a `LibraryItem` condition for word prefixes or an ISBN, without typo correction."""
-    return SearchText.parse(text).build_filter()
+class MapCell(NamedTuple):
+    lat: float
+    lng: float
+    listing_count: int
 
 
 def filter_listings(user: User, *conditions: Q) -> QuerySet[LibraryItem]:
-    return LibraryItem.objects.shared_with(user).filter(
-        *conditions, kind=LibraryItem.Kind.OFFERED, status=LibraryItem.Status.AVAILABLE
-    )
+    return LISTED_ITEMS.filter(build_other_owner_filter(user), *conditions)
 
 
 def search_listings(
@@ -99,52 +101,63 @@ def find_nearest(
     is_expanding: bool,
     after: SearchPosition | None,
     limit: int,
-) -> list[tuple[float, UUID]]:
+) -> list[tuple[int, UUID]]:
     """Return `(squared_distance, id)` rows, from the smallest area that holds `limit` of them."""
-    ranked = listings.annotate(squared_distance=area.build_squared_distance_expression())
+    ranked = listings.annotate(squared_distance=build_squared_distance_expression(area.center))
     if after:
         ranked = ranked.filter(build_keyset_filter(ORDERING, after[1:]))
     ranked_rows = ranked.order_by(*ORDERING).values_list(*ORDERING)
 
-    rows: list[tuple[float, UUID]] = []
-    for step_area in list_expanding_areas(area, after=after) if is_expanding else [area]:
-        rows_in_bounds = ranked_rows.filter(step_area.build_bounds_filter())[:limit]
-        rows = [row for row in rows_in_bounds if row[0] <= step_area.max_squared_distance]
-        if len(rows) == limit:
-            break
-    return rows
+    def read_rows(step_area: SearchArea) -> list[tuple[int, UUID]]:
+        bounds_filter = step_area.build_bounds_filter(has_latitude_list=step_area is not area)
+        rows_in_bounds = ranked_rows.filter(bounds_filter)[:limit]
+        return [row for row in rows_in_bounds if row[0] <= step_area.max_squared_distance]
 
-
-def list_expanding_areas(area: SearchArea, *, after: SearchPosition | None) -> list[SearchArea]:
-    """Browsing a dense city fills a page within 2 km, without sorting the whole radius."""
     reached_km = math.sqrt(after.squared_distance) / DISTANCE_UNITS_PER_KM if after else 0
-    radii_km = [reached_km + step_km for step_km in EXPANSION_STEPS_KM]
+    step_km = FIRST_STEP_KM
     # An area of more than half the radius saves too little to be worth a query.
-    inner_areas = [SearchArea(area.center, km) for km in radii_km if km <= area.radius_km / 2]
-    return [*inner_areas, area]
+    while is_expanding and reached_km + step_km <= area.radius_km / 2:
+        rows = read_rows(SearchArea(area.center, reached_km + step_km))
+        if len(rows) == limit:
+            return rows
+        step_km = estimate_next_step_km(step_km, filled_share=(len(rows) + 1) / limit)
+    return read_rows(area)
+
+
+def estimate_next_step_km(step_km: float, *, filled_share: float) -> float:
+    """Aim for two pages at the density found so far, and reach at least the next cells."""
+    return step_km * math.sqrt(2 / filled_share) + 1
 
 
 def load_listings(user: User, item_ids: list[UUID]) -> list[LibraryItem]:
-    items_by_id = (
-        LibraryItem.objects.select_related("book", "owner")
-        .annotate(is_wanted=build_is_wanted_expression(user=user))
-        .in_bulk(item_ids)
+    if not item_ids:
+        return []
+    items = LISTING_ROWS.filter(id__any=item_ids).annotate(
+        is_wanted=build_is_wanted_expression(user=user)
     )
+    items_by_id = {item.id: item for item in items}
     return [items_by_id[item_id] for item_id in item_ids if item_id in items_by_id]
 
 
-def count_listings_by_cell(*, user: User, criteria: SearchCriteria) -> dict[Cell, int]:
+def count_listings_by_cell(*, user: User, criteria: SearchCriteria) -> list[MapCell]:
     listings = filter_listings(user, criteria.item_filter, criteria.area.build_bounds_filter())
-    counts = count_by_cell(listings.filter(criteria.text.build_filter()), criteria.area)
-    if not counts and (corrected_filter := criteria.text.build_corrected_filter()):
-        return count_by_cell(listings.filter(corrected_filter), criteria.area)
-    return counts
 
+    def count_by_cell(text_filter: Q) -> list[MapCell]:
+        rows = (
+            listings.filter(text_filter)
+            .values_list("cell_lat", "cell_lng")
+            .annotate(listing_count=Count("*"))
+        )
+        return [
+            MapCell(convert_to_degrees(lat), convert_to_degrees(lng), listing_count)
+            for lat, lng, listing_count in rows
+            if criteria.area.contains(lat, lng)
+        ]
 
-def count_by_cell(listings: QuerySet[LibraryItem], area: SearchArea) -> dict[Cell, int]:
-    rows = listings.values_list("cell_lat", "cell_lng").annotate(listing_count=Count("*"))
-    counts = {Cell(lat, lng): listing_count for lat, lng, listing_count in rows}
-    return {cell: listing_count for cell, listing_count in counts.items() if area.contains(cell)}
+    cells = count_by_cell(criteria.text.build_filter(is_books_first=criteria.text.is_selective))
+    if not cells and (corrected_filter := criteria.text.build_corrected_filter()):
+        return count_by_cell(corrected_filter)
+    return cells
 
 
 def count_nearby_listings(*, user: User) -> int:
@@ -152,7 +165,7 @@ def count_nearby_listings(*, user: User) -> int:
     area = SearchArea(user.cell, DEFAULT_RADIUS_KM)
     listings = (
         filter_listings(user, area.build_bounds_filter())
-        .alias(squared_distance=area.build_squared_distance_expression())
+        .alias(squared_distance=build_squared_distance_expression(area.center))
         .filter(squared_distance__lte=area.max_squared_distance)
     )
     return listings.values("id")[:MAX_NEARBY_COUNT].count()

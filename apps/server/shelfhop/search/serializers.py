@@ -8,6 +8,7 @@ from shelfhop.cities.geometry import Cell, round_to_cell
 from shelfhop.cities.serializers import CityIdField
 from shelfhop.core.fields import EnumField
 from shelfhop.core.languages import Language
+from shelfhop.core.serialization import RowSerializer
 from shelfhop.library.models import LibraryItem
 from shelfhop.library.serializers import ListingSerializer
 from shelfhop.search.criteria import DEFAULT_RADIUS_KM, MAX_RADIUS_KM, MIN_RADIUS_KM
@@ -63,10 +64,10 @@ class SearchPageSerializer(serializers.Serializer[Any]):
     )
 
 
-class MapCellSerializer(serializers.Serializer[Any]):
+class MapCellSerializer(RowSerializer[Any]):
     lat = serializers.FloatField()
     lng = serializers.FloatField()
-    count = serializers.IntegerField()
+    count = serializers.IntegerField(source="listing_count")
 
 
 class SearchMapSerializer(serializers.Serializer[Any]):

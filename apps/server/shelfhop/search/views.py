@@ -5,7 +5,6 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from shelfhop.accounts.base_views import ApiView
-from shelfhop.cities.geometry import convert_to_degrees
 from shelfhop.core.pagination import decode_cursor, encode_cursor
 from shelfhop.search.criteria import build_search_criteria
 from shelfhop.search.selectors import (
@@ -68,11 +67,7 @@ class SearchMapView(ApiView):
     def get(self, request: Request) -> Response:
         parameters = self.validate_query(SearchCriteriaSerializer)
         criteria = build_search_criteria(user=self.user, **parameters)
-        counts = count_listings_by_cell(user=self.user, criteria=criteria)
-        cells = [
-            {"lat": convert_to_degrees(lat), "lng": convert_to_degrees(lng), "count": count}
-            for (lat, lng), count in counts.items()
-        ]
+        cells = count_listings_by_cell(user=self.user, criteria=criteria)
         return self.build_response(SearchMapSerializer, {"cells": cells})
 
 

@@ -30,7 +30,7 @@ class ReadingNowView(ApiView):
         page: Any = self.paginate_queryset(list_reading_counts(user=self.user))
         # The index orders by the count before the viewer's exclusions.
         sorted_page = sorted(page, key=attrgetter("reading_count"), reverse=True)
-        return self.get_paginated_response(ThreadSerializer(sorted_page, many=True).data)
+        return self.build_list_response(ThreadSerializer, sorted_page)
 
 
 class ThreadView(ApiView):
@@ -51,7 +51,7 @@ class PresenceListView(ApiView):
         )
         for presence in page:
             presence.live_until = live_until_by_user_id.get(presence.user_id)
-        return self.get_paginated_response(PresenceSerializer(page, many=True).data)
+        return self.build_list_response(PresenceSerializer, page)
 
 
 class ThreadPostListView(ApiView):

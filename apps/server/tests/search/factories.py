@@ -1,4 +1,5 @@
 from shelfhop.catalog.models import SearchWord
+from shelfhop.catalog.words import build_search_words
 from shelfhop.library.models import LibraryItem
 from tests.library.factories import OfferedItemFactory
 
@@ -6,8 +7,7 @@ from tests.library.factories import OfferedItemFactory
 def create_listing(title, author="Jane Austen", **item_fields):
     """Create an offered item whose words are available to typo correction."""
     item = OfferedItemFactory(book__title=title, book__authors=[author], **item_fields)
-    words = [SearchWord(text=word) for word in item.book.search_text.split()]
-    SearchWord.objects.bulk_create(words, ignore_conflicts=True)
+    SearchWord.objects.bulk_create(build_search_words([item.book]), ignore_conflicts=True)
     return item
 
 

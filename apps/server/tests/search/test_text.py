@@ -117,3 +117,19 @@ def test_corrected_results_continue_on_later_pages(api_client):
     create_copies(create_listing("Middlemarch"), 29)
 
     assert len({result["id"] for result in get_all_results(api_client, text="midlemarch")}) == 30
+
+
+def test_word_that_shares_an_edit_key_but_is_two_edits_away_is_no_correction(api_client):
+    create_listing("Stale")
+
+    assert get_titles(api_client, text="tales") == []
+
+
+def test_short_prefix_pages_are_nearest_first_across_expanding_areas(api_client, user):
+    for north in (0, 1, 3, 20):
+        create_copies(create_listing("Emma", owner__cell_lat=user.cell_lat + north), 11)
+
+    results = get_all_results(api_client, text="emm", radius_km=50)
+
+    distances = [result["owner"]["distance_km"] for result in results]
+    assert distances == [1] * 24 + [3] * 12 + [22] * 12

@@ -11,9 +11,10 @@ from shelfhop.cities.serializers import CityIdField, CitySerializer
 from shelfhop.core.fields import EnumField
 from shelfhop.core.images import UploadedImageField, get_thumbnail_url
 from shelfhop.core.languages import Language
+from shelfhop.core.serialization import RowSerializer, serialize_instance
 
 
-class UserIdentitySerializer(serializers.Serializer[User]):
+class UserIdentitySerializer(RowSerializer[User]):
     id = serializers.UUIDField()
     display_name = serializers.CharField()
     photo_url = serializers.SerializerMethodField()
@@ -64,7 +65,7 @@ class MeSerializer(UserIdentitySerializer):
     @extend_schema_field(CitySerializer(allow_null=True))
     def get_city(self, user: User) -> dict[str, Any] | None:
         city = find_city(user.city_id)
-        return CitySerializer(city).data if city else None
+        return serialize_instance(CitySerializer, city) if city else None
 
     @extend_schema_field(PositionSerializer(allow_null=True))
     def get_position(self, user: User) -> dict[str, float] | None:

@@ -92,5 +92,4 @@ class RankingView(ApiView):
     )
     def get(self, request: Request, community_id: UUID) -> Response:
         entries = list_ranking(user=self.user, community_id=community_id)
-        serializer = RankingEntrySerializer(entries, many=True)
-        return self.get_paginated_response(serializer.data)
+        return self.build_list_response(RankingEntrySerializer, entries)
