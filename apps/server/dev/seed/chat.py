@@ -1,4 +1,4 @@
-"""Maya's chats, with an exchange in each state, and everyone's completed and rated swaps."""
+"""Maya's chats, with an exchange in each state, and everyone's completed and rated exchanges."""
 
 import random
 from collections import Counter
@@ -16,7 +16,7 @@ from shelfhop.exchanges.services.ratings import create_rating
 
 SATURDAY = 5
 NATIONAL_LIBRARY_PIN = {"lat": -34.9022, "lng": -56.1778}
-PAST_SWAP_COUNTS = {"ana": 9, "tom": 6, "mei": 5, "luis": 4, "maya": 4, "ravi": 3, "ida": 2}
+PAST_EXCHANGE_COUNTS = {"ana": 9, "tom": 6, "mei": 5, "luis": 4, "maya": 4, "ravi": 3, "ida": 2}
 RATINGS = [
     (5, "On time, and the book is just as described."),
     (5, "Muy amable. El libro estaba impecable."),
@@ -32,21 +32,21 @@ RATINGS = [
 def seed_chat(users: SeedUsers) -> None:
     other_books = Book.objects.exclude(library_items__owner=users["maya"]).order_by("title")
     books = {book.title: book for book in other_books}
-    seed_past_swaps(users, list(books.values()))
+    seed_past_exchanges(users, list(books.values()))
     seed_ended_exchanges(users, books)
     seed_open_exchanges(users, books)
     seed_recent_chats(users, books)
 
 
-def seed_past_swaps(users: SeedUsers, books: list[Book]) -> None:
+def seed_past_exchanges(users: SeedUsers, books: list[Book]) -> None:
     generator = random.Random("swaps")
-    other_names = [name for name in users if name not in PAST_SWAP_COUNTS]
-    proposer_names = Counter(PAST_SWAP_COUNTS).elements()
+    other_names = [name for name in users if name not in PAST_EXCHANGE_COUNTS]
+    proposer_names = Counter(PAST_EXCHANGE_COUNTS).elements()
 
     for index, names in enumerate(zip(proposer_names, cycle(other_names))):
         proposer, receiver = (users[name] for name in names)
         with start_chat(proposer, receiver, age=timedelta(days=85 - index)) as chat:
-            exchange_id = chat.complete_swap(*generator.sample(books, 2))
+            exchange_id = chat.complete_two_way_exchange(*generator.sample(books, 2))
             for user in chat.users:
                 stars, comment = generator.choice(RATINGS)
                 create_rating(user=user, exchange_id=exchange_id, stars=stars, comment=comment)
@@ -62,7 +62,9 @@ def seed_ended_exchanges(users: SeedUsers, books: dict[str, Book]) -> None:
         chat.mark_read(maya)
 
     with start_chat(maya, camila, age=timedelta(days=13)) as chat:
-        exchange_id = chat.agree_on_swap(books["The Secret Garden"], books["Anna Karenina"])
+        exchange_id = chat.agree_on_two_way_exchange(
+            books["The Secret Garden"], books["Anna Karenina"]
+        )
         chat.send_text(camila, "I have to travel for work, sorry. Another time?")
         actions.cancel_exchange(exchange_id=exchange_id, user=camila)
         chat.mark_read(maya)
@@ -72,12 +74,14 @@ def seed_open_exchanges(users: SeedUsers, books: dict[str, Book]) -> None:
     maya, ida, sofia = users["maya"], users["ida"], users["sofia"]
 
     with start_chat(sofia, maya, age=timedelta(days=11)) as chat:
-        exchange_id = chat.agree_on_swap(books["Ficciones"], books["Great Expectations"])
+        exchange_id = chat.agree_on_two_way_exchange(
+            books["Ficciones"], books["Great Expectations"]
+        )
         actions.complete_exchange(exchange_id=exchange_id, user=sofia)
         chat.mark_read(maya)
 
     with start_chat(maya, ida, age=timedelta(days=10)) as chat:
-        chat.agree_on_swap(books["Heart of Darkness"], books["Solaris"])
+        chat.agree_on_two_way_exchange(books["Heart of Darkness"], books["Solaris"])
         chat.send_text(ida, "I'm free most evenings. Pick a place!")
         chat.mark_read(maya)
 
@@ -93,7 +97,7 @@ def seed_recent_chats(users: SeedUsers, books: dict[str, Book]) -> None:
         chat.mark_read(maya)
 
     with start_chat(luis, maya, age=timedelta(days=6)) as chat:
-        chat.complete_swap(books["Pedro Páramo"], books["Crime and Punishment"])
+        chat.complete_two_way_exchange(books["Pedro Páramo"], books["Crime and Punishment"])
         chat.send_text(luis, "Thanks again, enjoy it!")
         chat.mark_read(maya)
 
@@ -109,7 +113,7 @@ def seed_recent_chats(users: SeedUsers, books: dict[str, Book]) -> None:
     saturday = today + timedelta(days=(SATURDAY - today.weekday()) % 7 or 7)
     with start_chat(ana, maya, age=timedelta(minutes=45)) as chat:
         chat.send_text(ana, "Hi! I've been after Frankenstein for ages.")
-        exchange_id = chat.agree_on_swap(books["Jane Eyre"], books["Frankenstein"])
+        exchange_id = chat.agree_on_two_way_exchange(books["Jane Eyre"], books["Frankenstein"])
         chat.send_text(maya, "Saturday morning, then?")
         actions.set_meeting(
             exchange_id=exchange_id,

@@ -49,7 +49,7 @@ class ChatScript:
             return_item_id=return_item.id if return_item else None,
         ).id
 
-    def agree_on_swap(self, give_book: Book, return_book: Book) -> UUID:
+    def agree_on_two_way_exchange(self, give_book: Book, return_book: Book) -> UUID:
         """The first user proposes and the second accepts."""
         proposer, receiver = self.users
         exchange_id = self.send_proposal(
@@ -59,8 +59,8 @@ class ChatScript:
         accept_exchange(exchange_id=exchange_id, user=receiver)
         return exchange_id
 
-    def complete_swap(self, give_book: Book, return_book: Book) -> UUID:
-        exchange_id = self.agree_on_swap(give_book, return_book)
+    def complete_two_way_exchange(self, give_book: Book, return_book: Book) -> UUID:
+        exchange_id = self.agree_on_two_way_exchange(give_book, return_book)
         self.traveller.shift(timedelta(days=1))
         for user in self.users:
             complete_exchange(exchange_id=exchange_id, user=user)

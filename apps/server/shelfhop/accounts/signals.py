@@ -16,3 +16,5 @@ user_deleted = Signal()
 
 # user
 user_suspended = Signal()
+# user. The suspension was lifted.
+user_reinstated = Signal()

@@ -5,5 +5,4 @@ from shelfhop.catalog import views
 urlpatterns = [
     path("books", views.CatalogSearchView.as_view()),
     path("books/isbn/<str:isbn>", views.IsbnLookupView.as_view()),
-    path("books/<uuid:book_id>", views.BookView.as_view()),
 ]

@@ -4,7 +4,7 @@ from django.db import models
 
 
 class ExchangeKind(models.TextChoices):
-    SWAP = "swap"
+    TWO_WAY = "two_way"
     OFFERED_GIFT = "offered_gift"
     REQUESTED_GIFT = "requested_gift"
 

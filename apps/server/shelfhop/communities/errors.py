@@ -13,6 +13,12 @@ class AdminRequiredError(ApiError):
     default_message = "The user is not the admin of the community."
 
 
+class PostingUnavailableError(ApiError):
+    status_code = 403
+    code = "posting_unavailable"
+    default_message = "A block exists between the user and the admin of the community."
+
+
 class MembershipRemovedError(ApiError):
     status_code = 403
     code = "membership_removed"

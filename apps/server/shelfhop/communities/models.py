@@ -1,10 +1,10 @@
 from typing import Self
 
 from django.db import models
-from django.db.models import Q
+from django.db.models import Exists, OuterRef, Q
 from django.utils import timezone
 
-from shelfhop.accounts.models import User
+from shelfhop.accounts.models import Block, User
 from shelfhop.catalog.models import Book
 from shelfhop.cities.registry import City, get_city
 from shelfhop.core.models import UUIDModel
@@ -117,10 +117,18 @@ def build_post_visibility_filter(user: User) -> Q:
     )
 
 
+def build_moderated_filter() -> Q:
+    """Leave out board posts that a block hides from the admin, who could not remove them."""
+    author, admin = OuterRef("author_id"), OuterRef("community__admin_id")
+    is_between = Q(blocker_id=author, blocked_id=admin) | Q(blocker_id=admin, blocked_id=author)
+    return ~Q(Exists(Block.objects.filter(is_between)))
+
+
 class BoardPostQuerySet(models.QuerySet["BoardPost"]):
     def visible_to(self, user: User) -> Self:
         return self.filter(
             build_post_visibility_filter(user),
+            build_moderated_filter() | Q(author=user),
             community__memberships__user=user,
             community__memberships__state=Membership.State.ACTIVE,
         )

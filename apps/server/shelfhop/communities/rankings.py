@@ -1,4 +1,4 @@
-"""Top readers: completed exchanges between members plus visible board posts, over 90 days."""
+"""The ranking: completed exchanges between members plus visible board posts, over 90 days."""
 
 import json
 from collections import Counter
@@ -13,7 +13,7 @@ from django.utils import timezone
 from redis import RedisError
 
 from shelfhop.accounts.models import User
-from shelfhop.communities.models import Community
+from shelfhop.communities.models import Community, build_moderated_filter
 from shelfhop.communities.selectors import get_joined_community
 from shelfhop.core.redis import build_redis_key, get_redis
 from shelfhop.exchanges.models import Exchange
@@ -82,7 +82,7 @@ def get_cached_activities(community: Community) -> list[Activity]:
 def compute_activities(community: Community) -> list[Activity]:
     """Return the most active members, best first. A tie goes to the one with more exchanges."""
     period_start = timezone.now() - RANKING_PERIOD
-    member_ids = community.memberships.filter_active().values("user")
+    member_ids = community.memberships.filter_active().filter(user__is_active=True).values("user")
     user_id_pairs = Exchange.objects.filter(
         state=Exchange.State.COMPLETED,
         completed_at__gte=period_start,
@@ -90,7 +90,11 @@ def compute_activities(community: Community) -> list[Activity]:
         receiver__in=member_ids,
     ).values_list("proposer", "receiver")
     posts = community.posts.filter(
-        created_at__gte=period_start, is_hidden=False, is_removed=False, author__in=member_ids
+        build_moderated_filter(),
+        created_at__gte=period_start,
+        is_hidden=False,
+        is_removed=False,
+        author__in=member_ids,
     )
     exchange_counts = Counter(user_id for pair in user_id_pairs for user_id in pair)
     post_counts = Counter(dict(posts.values_list("author").annotate(Count("id"))))

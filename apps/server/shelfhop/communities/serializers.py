@@ -112,7 +112,13 @@ class BoardPostSerializer(PostSerializer):
     book = BookSerializer(allow_null=True)
 
 
-class BoardPostInputSerializer(serializers.Serializer[Any]):
+class PostInputSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField(
+        source="post_id", required=False, help_text="A repeated id returns the first result."
+    )
+
+
+class BoardPostInputSerializer(PostInputSerializer):
     kind = EnumField(BoardPost.Kind)
     text = serializers.CharField(
         max_length=MAX_BOARD_POST_LENGTH, error_messages=POST_TEXT_MESSAGES

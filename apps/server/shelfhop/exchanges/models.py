@@ -90,9 +90,9 @@ class Exchange(UUIDModel):
                 condition=~Q(proposer=F("receiver")), name="exchange_distinct_users"
             ),
             models.CheckConstraint(
-                condition=Q(kind="swap", return_book__isnull=False)
-                | (~Q(kind="swap") & Q(return_book__isnull=True)),
-                name="exchange_swap_has_return_book",
+                condition=Q(kind="two_way", return_book__isnull=False)
+                | (~Q(kind="two_way") & Q(return_book__isnull=True)),
+                name="exchange_two_way_has_return_book",
             ),
             models.CheckConstraint(
                 condition=~IS_OPEN | Q(give_item__isnull=False, expires_at__isnull=False),
@@ -184,7 +184,10 @@ class Reminder(models.Model):
 class RatingQuerySet(models.QuerySet["Rating"]):
     def visible_to(self, user: User) -> Self:
         blocked_ids = user.blocked_user_ids
-        return self.exclude(rater_id__in=blocked_ids).exclude(ratee_id__in=blocked_ids)
+        is_rater_suspended = Q(rater__is_active=False, rater__deleted_at=None)
+        return self.exclude(
+            Q(rater_id__in=blocked_ids) | Q(ratee_id__in=blocked_ids) | is_rater_suspended
+        )
 
 
 class Rating(UUIDModel):

@@ -10,7 +10,7 @@ from shelfhop.notifications.models import NotificationCategory, NotificationSubj
 from shelfhop.notifications.services import send_notification
 
 PROPOSAL_TEXTS: dict[str, str] = {
-    ExchangeKind.SWAP: "Proposes a swap: {books}",
+    ExchangeKind.TWO_WAY: "Proposes a swap: {books}",
     ExchangeKind.OFFERED_GIFT: "Offers you {books} as a gift",
     ExchangeKind.REQUESTED_GIFT: "Asks for {books} as a gift",
 }

@@ -93,10 +93,10 @@ class ExchangeListQuerySerializer(serializers.Serializer[Any]):
 class ProposalSerializer(serializers.Serializer[Any]):
     conversation_id = serializers.UUIDField()
     give_item_id = serializers.UUIDField(
-        help_text="In a swap, the proposer's item. In a gift, either user's."
+        help_text="In a two-way exchange, the proposer's item. In a gift, either user's."
     )
     return_item_id = serializers.UUIDField(
-        allow_null=True, default=None, help_text="In a swap, the receiver's item."
+        allow_null=True, default=None, help_text="In a two-way exchange, the receiver's item."
     )
 
 

@@ -8,10 +8,9 @@ from rest_framework.response import Response
 from shelfhop.accounts.base_views import ApiView
 from shelfhop.core.rate_limits import enforce_rate_limit
 from shelfhop.library.photos import add_photo, remove_photo
-from shelfhop.library.selectors import count_own_items, get_item_with_want_count, list_own_items
+from shelfhop.library.selectors import get_item_with_want_count, list_own_items
 from shelfhop.library.serializers import (
     ItemPhotoUploadSerializer,
-    LibraryCountsSerializer,
     LibraryItemCreateSerializer,
     LibraryItemListSerializer,
     LibraryItemSerializer,
@@ -46,12 +45,6 @@ class LibraryItemListView(LibraryView):
     def post(self, request: Request) -> Response:
         item = create_item(owner=self.user, **self.validate_body(LibraryItemCreateSerializer))
         return self.build_item_response(item.id, status=201)
-
-
-class LibraryCountsView(ApiView):
-    @extend_schema(operation_id="get_library_counts", responses=LibraryCountsSerializer)
-    def get(self, request: Request) -> Response:
-        return self.build_response(LibraryCountsSerializer, count_own_items(self.user))
 
 
 class LibraryItemView(LibraryView):

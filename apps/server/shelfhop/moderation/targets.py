@@ -13,6 +13,7 @@ from shelfhop.core.images import get_image_url
 from shelfhop.library.models import LibraryItem
 from shelfhop.library.services import mark_item_gone
 from shelfhop.moderation.models import Report
+from shelfhop.threads.events import publish_post_moderation
 from shelfhop.threads.models import ThreadPost
 
 TargetType = Report.TargetType
@@ -61,6 +62,8 @@ def set_post_hidden(report: Report, *, is_hidden: bool) -> None:
     """Only posts are hidden by reports; for other targets this does nothing."""
     if post_model := POST_MODELS.get(report.target_type):
         post_model.objects.filter(id=report.target_id).update(is_hidden=is_hidden)
+    if is_hidden:
+        publish_if_thread_post(report)
 
 
 def remove_target(report: Report, *, author: User) -> None:
@@ -81,3 +84,10 @@ def remove_target(report: Report, *, author: User) -> None:
             POST_MODELS[report.target_type].objects.filter(id=report.target_id).update(
                 is_removed=True
             )
+            publish_if_thread_post(report)
+
+
+def publish_if_thread_post(report: Report) -> None:
+    if report.target_type == TargetType.THREAD_POST:
+        for post in ThreadPost.objects.filter(id=report.target_id):
+            publish_post_moderation(post)

@@ -62,7 +62,3 @@ def register_device_token(*, user: User, session_id: UUID, token: str, platform:
     DeviceToken.objects.update_or_create(
         token=token, defaults={"session": session, "platform": platform}
     )
-
-
-def unregister_device_token(*, session_id: UUID) -> None:
-    DeviceToken.objects.filter(session_id=session_id).delete()

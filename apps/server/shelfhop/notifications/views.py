@@ -38,8 +38,3 @@ class DeviceTokenView(AccountView):
         body = self.validate_body(DeviceTokenSerializer)
         services.register_device_token(user=self.user, session_id=self.session_id, **body)
         return Response(status=204)
-
-    @extend_schema(operation_id="unregister_device_token", responses={204: None})
-    def delete(self, request: Request) -> Response:
-        services.unregister_device_token(session_id=self.session_id)
-        return Response(status=204)

@@ -48,5 +48,15 @@ def publish_post_update(
     )
 
 
+def publish_post_moderation(post: ThreadPost) -> None:
+    """Take a hidden or removed post off other users' open threads."""
+    thread_key = ThreadKey(post.city_id, post.work_id)
+    publish_event(
+        THREAD_POST,
+        user_ids=get_recipient_ids(thread_key, actor=post.author) - {post.author_id},
+        payload={"work_id": post.work_id, "post_id": post.id, "post": None},
+    )
+
+
 def get_recipient_ids(thread_key: ThreadKey, *, actor: User) -> set[UUID]:
     return get_subscriber_ids(thread_key) - actor.blocked_user_ids

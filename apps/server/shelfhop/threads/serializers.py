@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from shelfhop.accounts.serializers.users import UserIdentitySerializer
 from shelfhop.catalog.serializers import BookSerializer
-from shelfhop.communities.serializers import POST_TEXT_MESSAGES, PostSerializer
+from shelfhop.communities.serializers import POST_TEXT_MESSAGES, PostInputSerializer, PostSerializer
 from shelfhop.threads.models import MAX_THREAD_POST_LENGTH
 
 
@@ -23,7 +23,7 @@ class ThreadPostSerializer(PostSerializer):
     is_spoiler = serializers.BooleanField()
 
 
-class ThreadPostInputSerializer(serializers.Serializer[Any]):
+class ThreadPostInputSerializer(PostInputSerializer):
     text = serializers.CharField(
         max_length=MAX_THREAD_POST_LENGTH, error_messages=POST_TEXT_MESSAGES
     )

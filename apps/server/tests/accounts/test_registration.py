@@ -5,7 +5,7 @@ from shelfhop.accounts.models import User
 from tests.accounts.factories import PASSWORD, UserFactory
 
 
-def register(client, email="new@example.com", password=PASSWORD):
+def register_user(client, email="new@example.com", password=PASSWORD):
     return client.post("/auth/register", {"email": email, "password": password})
 
 
@@ -14,7 +14,7 @@ def sign_in(client, email, password=PASSWORD):
 
 
 def test_registration_returns_a_working_access_token(guest_client):
-    access = register(guest_client).json()["access"]
+    access = register_user(guest_client).json()["access"]
 
     response = guest_client.get("/me", HTTP_AUTHORIZATION=f"Bearer {access}")
 
@@ -22,7 +22,7 @@ def test_registration_returns_a_working_access_token(guest_client):
 
 
 def test_new_user_needs_a_profile_for_other_routes(guest_client):
-    access = register(guest_client).json()["access"]
+    access = register_user(guest_client).json()["access"]
 
     response = guest_client.get("/blocks", HTTP_AUTHORIZATION=f"Bearer {access}")
 
@@ -30,14 +30,14 @@ def test_new_user_needs_a_profile_for_other_routes(guest_client):
 
 
 def test_registered_email_is_refused_in_any_letter_case(guest_client, user):
-    response = register(guest_client, email=user.email.upper())
+    response = register_user(guest_client, email=user.email.upper())
 
     assert list(response.json()["fields"]) == ["email"]
 
 
 @pytest.mark.parametrize("password", ["", "short", "password123", "x" * 129])
 def test_weak_password_gets_a_field_error(guest_client, password):
-    response = register(guest_client, password=password)
+    response = register_user(guest_client, password=password)
 
     assert list(response.json()["fields"]) == ["password"]
 
@@ -74,10 +74,10 @@ def test_eleventh_sign_in_attempt_is_rate_limited(guest_client, user):
 
 def test_forwarded_header_does_not_reset_the_address_limit(guest_client, settings):
     settings.RATE_LIMITS = settings.RATE_LIMITS | {"registration_per_address": "1/hour"}
-    register(guest_client, email="first@example.com")
+    register_user(guest_client, email="first@example.com")
     guest_client.credentials(HTTP_X_FORWARDED_FOR="203.0.113.9")
 
-    assert register(guest_client, email="second@example.com").status_code == 429
+    assert register_user(guest_client, email="second@example.com").status_code == 429
 
 
 def test_sign_in_works_while_redis_is_down(guest_client, user, redis_down):

@@ -1,9 +1,9 @@
 import pytest
 
-from tests.accounts.factories import BlockFactory
+from tests.accounts.factories import BlockFactory, UserFactory
 from tests.communities.factories import BoardPostFactory, CommunityFactory, MembershipFactory
 from tests.library.factories import OfferedItemFactory
-from tests.support.clients import get_result_ids
+from tests.support.clients import create_client, get_result_ids
 
 
 @pytest.fixture(params=["viewer_blocks", "viewer_is_blocked"])
@@ -62,3 +62,23 @@ def test_block_deletes_pending_request(community_admin_client, community, other_
     community_admin_client.put(f"/blocks/{other_user.id}")
 
     assert not community.memberships.filter(user=other_user).exists()
+
+
+def test_member_with_blocked_admin_cannot_post(api_client, user, blocked_user):
+    community = CommunityFactory(admin=blocked_user, members=[user])
+
+    response = api_client.post(
+        f"/communities/{community.id}/posts", {"kind": "have", "text": "Emma"}
+    )
+
+    assert response.json()["code"] == "posting_unavailable"
+
+
+def test_post_that_the_admin_cannot_see_is_hidden_from_other_members(user, blocked_user):
+    member = UserFactory()
+    community = CommunityFactory(admin=blocked_user, members=[user, member])
+    BoardPostFactory(community=community, author=user)
+
+    response = create_client(member).get(f"/communities/{community.id}/posts")
+
+    assert get_result_ids(response) == []

@@ -101,3 +101,19 @@ def test_posting_is_rate_limited(api_client, board_url, settings):
 def test_post_is_stored_while_redis_is_down(api_client, board_url):
     assert api_client.post(board_url, POST).status_code == 201
     assert len(get_result_ids(api_client.get(board_url))) == 1
+
+
+def test_repeated_id_stores_and_notifies_once(api_client, community, board_url, published_events):
+    body = {**POST, "id": uuid4()}
+    first_post = api_client.post(board_url, body).json()
+
+    response = api_client.post(board_url, body)
+
+    assert response.json() == first_post
+    assert len(published_events.get_payloads(community.admin, "notification:new")) == 1
+
+
+def test_id_of_another_users_post_is_not_found(api_client, board_url):
+    response = api_client.post(board_url, {**POST, "id": BoardPostFactory().id})
+
+    assert response.status_code == 404

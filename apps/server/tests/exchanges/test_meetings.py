@@ -2,21 +2,21 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.exchanges.swap import PIN, Swap
+from tests.exchanges.driver import PIN, ExchangeDriver
 from tests.library.factories import OfferedItemFactory
 
 
 @pytest.fixture
-def madrid_swap(time_machine):
+def madrid_driver(time_machine):
     """Two days before the clocks go forward."""
     time_machine.move_to(datetime(2027, 3, 26, 12, tzinfo=UTC))
-    return Swap("accepted", return_item=OfferedItemFactory(owner__in_madrid=True))
+    return ExchangeDriver("accepted", return_item=OfferedItemFactory(owner__in_madrid=True))
 
 
-def test_time_after_a_clock_change_is_stored_in_utc_and_shown_locally(madrid_swap):
-    madrid_swap.put_meeting(local_time="2027-03-28T18:00")
+def test_time_after_a_clock_change_is_stored_in_utc_and_shown_locally(madrid_driver):
+    madrid_driver.put_meeting(local_time="2027-03-28T18:00")
 
-    meeting = madrid_swap.get_details("receiver")["meeting"]
+    meeting = madrid_driver.get_details("receiver")["meeting"]
 
     assert meeting["starts_at"] == "2027-03-28T16:00:00Z"
     assert meeting["local_time"] == "2027-03-28T18:00"
@@ -35,8 +35,8 @@ def test_time_after_a_clock_change_is_stored_in_utc_and_shown_locally(madrid_swa
     ],
     ids=["past", "skipped", "too far", "no such day", "with zone", "first year", "last year"],
 )
-def test_invalid_time_is_a_field_error(madrid_swap, local_time):
-    response = madrid_swap.put_meeting(local_time=local_time)
+def test_invalid_time_is_a_field_error(madrid_driver, local_time):
+    response = madrid_driver.put_meeting(local_time=local_time)
 
     assert list(response.json()["fields"]) == ["local_time"]
 
@@ -52,10 +52,10 @@ def test_invalid_time_is_a_field_error(madrid_swap, local_time):
     ],
 )
 def test_invalid_place_is_a_field_error(fields, expected_field):
-    response = Swap("accepted").put_meeting(**fields)
+    response = ExchangeDriver("accepted").put_meeting(**fields)
 
     assert list(response.json()["fields"]) == [expected_field]
 
 
 def test_peer_sees_the_exact_pin():
-    assert Swap("meeting_set").get_details("receiver")["meeting"]["pin"] == PIN
+    assert ExchangeDriver("meeting_set").get_details("receiver")["meeting"]["pin"] == PIN

@@ -2,7 +2,7 @@ import pytest
 
 from tests.accounts.factories import BlockFactory
 from tests.chat.factories import ConversationFactory
-from tests.exchanges.swap import Swap, post_proposal
+from tests.exchanges.driver import ExchangeDriver, post_proposal
 from tests.library.factories import OfferedItemFactory
 from tests.support.clients import get_result_ids
 
@@ -22,10 +22,10 @@ def peer_item(other_user):
     return OfferedItemFactory(owner=other_user)
 
 
-def test_swap_names_both_books(api_client, conversation, own_item, peer_item):
+def test_two_way_exchange_names_both_books(api_client, conversation, own_item, peer_item):
     exchange = post_proposal(api_client, conversation, own_item, peer_item).json()
 
-    assert (exchange["kind"], exchange["state"]) == ("swap", "proposed")
+    assert (exchange["kind"], exchange["state"]) == ("two_way", "proposed")
     assert exchange["give_book"]["title"] == own_item.book.title
     assert exchange["return_book"]["title"] == peer_item.book.title
 
@@ -52,7 +52,7 @@ def test_exchange_only_item_cannot_be_requested(api_client, other_user, conversa
 
 
 def test_proposing_reserved_item_returns_conflict(api_client, conversation, own_item, peer_item):
-    Swap("accepted", return_item=peer_item)
+    ExchangeDriver("accepted", return_item=peer_item)
 
     response = post_proposal(api_client, conversation, own_item, peer_item)
 
@@ -68,13 +68,13 @@ def test_item_must_be_on_offer(api_client, user, conversation, fields):
     assert post_proposal(api_client, conversation, item).json()["code"] == "item_unavailable"
 
 
-def test_swap_must_give_an_own_item(api_client, conversation, own_item, peer_item):
+def test_two_way_exchange_must_give_an_own_item(api_client, conversation, own_item, peer_item):
     response = post_proposal(api_client, conversation, peer_item, own_item)
 
     assert list(response.json()["fields"]) == ["give_item_id"]
 
 
-def test_swap_must_return_a_peers_item(api_client, conversation, own_item):
+def test_two_way_exchange_must_return_a_peers_item(api_client, conversation, own_item):
     response = post_proposal(api_client, conversation, own_item, own_item)
 
     assert list(response.json()["fields"]) == ["return_item_id"]
@@ -106,12 +106,14 @@ def test_mirrored_proposal_is_refused(api_client, other_client, conversation, ow
 
 
 def test_declined_items_can_be_proposed_again():
-    swap = Swap("declined")
+    driver = ExchangeDriver("declined")
 
-    new_swap = Swap(give_item=swap.give_item, return_item=swap.return_item)
+    new_driver = ExchangeDriver(give_item=driver.give_item, return_item=driver.return_item)
 
-    response = swap.clients["receiver"].get("/exchanges", {"conversation_id": swap.conversation.id})
-    assert get_result_ids(response) == [new_swap.id, swap.id]
+    response = driver.clients["receiver"].get(
+        "/exchanges", {"conversation_id": driver.conversation.id}
+    )
+    assert get_result_ids(response) == [new_driver.id, driver.id]
 
 
 def test_block_stops_proposals(api_client, user, other_user, conversation, own_item):

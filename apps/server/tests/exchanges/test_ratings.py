@@ -6,68 +6,68 @@ from django.db.models import F
 from shelfhop.accounts.services.lifecycle import delete_account
 from shelfhop.exchanges.models import Exchange
 from tests.accounts.factories import BlockFactory
+from tests.exchanges.driver import ExchangeDriver
 from tests.exchanges.factories import RatingFactory
-from tests.exchanges.swap import Swap
 from tests.support.clients import get_result_ids
 
 
 @pytest.fixture
-def swap():
-    return Swap("completed")
+def driver():
+    return ExchangeDriver("completed")
 
 
-def test_rating_recomputes_the_ratees_mean(swap):
-    RatingFactory(ratee=swap.receiver, stars=5)
+def test_rating_recomputes_the_ratees_mean(driver):
+    RatingFactory(ratee=driver.receiver, stars=5)
 
-    swap.post_rating(stars=4)
+    driver.post_rating(stars=4)
 
-    swap.receiver.refresh_from_db()
-    assert (swap.receiver.rating_avg, swap.receiver.rating_count) == (4.5, 2)
-
-
-def test_each_user_rates_separately(swap):
-    swap.post_rating("proposer")
-
-    assert [swap.get_details(role)["can_rate"] for role in swap.clients] == [False, True]
+    driver.receiver.refresh_from_db()
+    assert (driver.receiver.rating_avg, driver.receiver.rating_count) == (4.5, 2)
 
 
-def test_repeated_rating_returns_the_first(swap):
-    assert swap.post_rating().json() == swap.post_rating().json()
+def test_each_user_rates_separately(driver):
+    driver.post_rating("proposer")
+
+    assert [driver.get_details(role)["can_rate"] for role in driver.clients] == [False, True]
 
 
-def test_second_different_rating_is_refused(swap):
-    swap.post_rating(stars=4)
+def test_repeated_rating_returns_the_first(driver):
+    assert driver.post_rating().json() == driver.post_rating().json()
 
-    assert swap.post_rating(stars=1).json()["code"] == "already_rated"
+
+def test_second_different_rating_is_refused(driver):
+    driver.post_rating(stars=4)
+
+    assert driver.post_rating(stars=1).json()["code"] == "already_rated"
 
 
 @pytest.mark.parametrize("state", ["accepted", "completed_one", "cancelled"])
 def test_rating_needs_a_completed_exchange(state):
-    assert Swap(state).post_rating().json()["code"] == "rating_unavailable"
+    assert ExchangeDriver(state).post_rating().json()["code"] == "rating_unavailable"
 
 
 @pytest.mark.parametrize(("elapsed_days", "expected_status"), [(29, 201), (30, 409)])
-def test_rating_period_is_30_days(swap, elapsed_days, expected_status):
+def test_rating_period_is_30_days(driver, elapsed_days, expected_status):
     Exchange.objects.update(completed_at=F("completed_at") - timedelta(days=elapsed_days))
 
-    assert swap.post_rating().status_code == expected_status
+    assert driver.post_rating().status_code == expected_status
 
 
 @pytest.mark.parametrize("fields", [{"stars": 0}, {"stars": 6}, {"comment": "a" * 301}])
-def test_invalid_rating_names_the_field(swap, fields):
-    assert swap.post_rating(**fields).json()["fields"].keys() == fields.keys()
+def test_invalid_rating_names_the_field(driver, fields):
+    assert driver.post_rating(**fields).json()["fields"].keys() == fields.keys()
 
 
-def test_block_does_not_prevent_a_rating(swap):
-    BlockFactory(blocker=swap.receiver, blocked=swap.proposer)
+def test_block_does_not_prevent_a_rating(driver):
+    BlockFactory(blocker=driver.receiver, blocked=driver.proposer)
 
-    assert swap.post_rating().status_code == 201
+    assert driver.post_rating().status_code == 201
 
 
-def test_deleted_user_cannot_be_rated(swap):
-    delete_account(user_id=swap.receiver.id)
+def test_deleted_user_cannot_be_rated(driver):
+    delete_account(user_id=driver.receiver.id)
 
-    assert swap.post_rating().json()["code"] == "rating_unavailable"
+    assert driver.post_rating().json()["code"] == "rating_unavailable"
 
 
 def test_list_is_newest_first_in_constant_queries(api_client, user, django_assert_num_queries):
@@ -98,3 +98,9 @@ def test_deleted_raters_stars_stay_without_name_or_comment(api_client, user):
 
     assert rating["rater"]["display_name"] == "Deleted reader"
     assert (rating["stars"], rating["comment"]) == (3, "")
+
+
+def test_list_leaves_out_suspended_raters(api_client, other_user):
+    RatingFactory(ratee=other_user, rater__is_active=False)
+
+    assert api_client.get(f"/users/{other_user.id}/ratings").json()["results"] == []

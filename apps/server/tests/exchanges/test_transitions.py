@@ -2,7 +2,7 @@ from itertools import product
 
 import pytest
 
-from tests.exchanges.swap import STEPS_BY_STATE, Swap, build_meeting
+from tests.exchanges.driver import STEPS_BY_STATE, ExchangeDriver, build_meeting
 from tests.library.factories import WantedItemFactory
 
 ROLES = ("proposer", "receiver")
@@ -39,35 +39,35 @@ REFUSALS = [
 
 @pytest.mark.parametrize(("state", "role", "action"), TRANSITIONS)
 def test_allowed_action_changes_state_and_writes_a_card(state, role, action):
-    swap = Swap(state)
-    card_count = len(swap.get_cards())
+    driver = ExchangeDriver(state)
+    card_count = len(driver.get_cards())
     expected_state = TRANSITIONS[state, role, action]
 
-    response = swap.send_action(role, action)
+    response = driver.send_action(role, action)
 
     assert response.json()["state"] == expected_state
-    [card] = swap.get_cards()[card_count:]
-    assert (card.sender, card.payload["state"]) == (getattr(swap, role), expected_state)
+    [card] = driver.get_cards()[card_count:]
+    assert (card.sender, card.payload["state"]) == (getattr(driver, role), expected_state)
 
 
 @pytest.mark.parametrize(("state", "role", "action"), REPEATS)
 def test_repeated_action_changes_nothing(state, role, action):
-    swap = Swap(state)
-    details, cards = swap.get_details(role), swap.get_cards()
+    driver = ExchangeDriver(state)
+    details, cards = driver.get_details(role), driver.get_cards()
 
-    response = swap.send_action(role, action)
+    response = driver.send_action(role, action)
 
-    assert (response.json(), swap.get_cards()) == (details, cards)
+    assert (response.json(), driver.get_cards()) == (details, cards)
 
 
 @pytest.mark.parametrize(("state", "role", "action"), REFUSALS)
 def test_other_action_is_refused(state, role, action):
-    swap = Swap(state)
+    driver = ExchangeDriver(state)
 
-    response = swap.send_action(role, action)
+    response = driver.send_action(role, action)
 
     assert (response.status_code, response.json()["code"]) == (409, "invalid_transition")
-    assert swap.get_exchange().state == state
+    assert driver.get_exchange().state == state
 
 
 @pytest.mark.parametrize(
@@ -81,61 +81,61 @@ def test_other_action_is_refused(state, role, action):
     ],
 )
 def test_item_status_follows_the_state(state, expected_status):
-    assert Swap(state).get_item_statuses() == [expected_status] * 2
+    assert ExchangeDriver(state).get_item_statuses() == [expected_status] * 2
 
 
 def test_cancelling_releases_the_items():
-    swap = Swap("meeting_set")
+    driver = ExchangeDriver("meeting_set")
 
-    swap.send_action("receiver", "cancel")
+    driver.send_action("receiver", "cancel")
 
-    assert swap.get_item_statuses() == ["available", "available"]
-    assert swap.get_outcome() == ("cancelled", "withdrawn")
+    assert driver.get_item_statuses() == ["available", "available"]
+    assert driver.get_outcome() == ("cancelled", "withdrawn")
 
 
 def test_completion_counts_once_for_both_users():
-    swap = Swap("completed")
+    driver = ExchangeDriver("completed")
 
-    swap.send_action("receiver", "complete")
+    driver.send_action("receiver", "complete")
 
-    assert [swap.clients[role].get("/me").json()["exchanges_done"] for role in ROLES] == [1, 1]
+    assert [driver.clients[role].get("/me").json()["exchanges_done"] for role in ROLES] == [1, 1]
 
 
 def test_completion_removes_only_the_received_book_from_the_wanted_list():
-    swap = Swap("completed_one")
-    WantedItemFactory(owner=swap.receiver, book=swap.give_item.book)
-    other_wanted_item = WantedItemFactory(owner=swap.receiver)
+    driver = ExchangeDriver("completed_one")
+    WantedItemFactory(owner=driver.receiver, book=driver.give_item.book)
+    other_wanted_item = WantedItemFactory(owner=driver.receiver)
 
-    swap.send_action("receiver", "complete")
+    driver.send_action("receiver", "complete")
 
-    assert list(swap.receiver.library_items.exclude(status="gone")) == [other_wanted_item]
+    assert list(driver.receiver.library_items.exclude(status="gone")) == [other_wanted_item]
 
 
 def test_transition_is_published_to_both_users(published_events):
-    swap = Swap("accepted")
+    driver = ExchangeDriver("accepted")
 
-    for user in (swap.proposer, swap.receiver):
+    for user in (driver.proposer, driver.receiver):
         updates = published_events.get_payloads(user, "exchange:update")
         assert [update["state"] for update in updates] == ["proposed", "accepted"]
 
 
 def test_transition_notifies_only_the_peer(published_events):
-    swap = Swap()
+    driver = ExchangeDriver()
 
-    [notification] = published_events.get_payloads(swap.receiver, "notification:new")
+    [notification] = published_events.get_payloads(driver.receiver, "notification:new")
     assert notification["body"].startswith("Proposes a swap")
-    assert published_events.get_payloads(swap.proposer, "notification:new") == []
+    assert published_events.get_payloads(driver.proposer, "notification:new") == []
 
 
 def test_unrelated_user_gets_not_found(api_client):
-    swap = Swap("accepted")
-    path = f"/exchanges/{swap.id}"
+    driver = ExchangeDriver("accepted")
+    path = f"/exchanges/{driver.id}"
 
     responses = [
         api_client.get(path),
-        api_client.get("/exchanges", {"conversation_id": swap.conversation.id}),
+        api_client.get("/exchanges", {"conversation_id": driver.conversation.id}),
         api_client.put(f"{path}/meeting", build_meeting()),
-        api_client.post("/ratings", {"exchange_id": swap.id, "stars": 1}),
+        api_client.post("/ratings", {"exchange_id": driver.id, "stars": 1}),
         *(api_client.post(f"{path}/{action}") for action in ACTIONS if action != "meeting"),
     ]
 

@@ -2,7 +2,7 @@ import pytest
 
 from tests.accounts.factories import UserFactory
 from tests.chat.factories import ConversationFactory, MessageFactory
-from tests.exchanges.swap import Swap
+from tests.exchanges.driver import ExchangeDriver
 from tests.library.factories import OfferedItemFactory
 from tests.support.clients import get_result_ids
 
@@ -14,8 +14,8 @@ def create_conversation(user, *, is_unread=False):
     return conversation
 
 
-def create_swap(user, state):
-    return Swap(state, give_item=OfferedItemFactory(owner=user))
+def create_driver(user, state):
+    return ExchangeDriver(state, give_item=OfferedItemFactory(owner=user))
 
 
 def test_latest_message_comes_first(api_client, user):
@@ -59,7 +59,7 @@ def test_unread_filter(api_client, user):
 )
 def test_exchanges_filter(api_client, user, state, expected_states):
     create_conversation(user)
-    create_swap(user, state)
+    create_driver(user, state)
 
     rows = api_client.get("/conversations", {"filter": "exchanges"}).json()["results"]
 
@@ -67,7 +67,7 @@ def test_exchanges_filter(api_client, user, state, expected_states):
 
 
 def test_rated_exchange_leaves_the_row(api_client, user):
-    create_swap(user, "completed").post_rating()
+    create_driver(user, "completed").post_rating()
 
     [row] = api_client.get("/conversations").json()["results"]
 
@@ -75,22 +75,22 @@ def test_rated_exchange_leaves_the_row(api_client, user):
 
 
 def test_row_prefers_an_open_exchange_to_a_later_completed_one(api_client, user):
-    open_swap = create_swap(user, "proposed")
-    Swap(
+    open_driver = create_driver(user, "proposed")
+    ExchangeDriver(
         "completed",
         give_item=OfferedItemFactory(owner=user),
-        return_item=OfferedItemFactory(owner=open_swap.receiver),
+        return_item=OfferedItemFactory(owner=open_driver.receiver),
     )
 
     [row] = api_client.get("/conversations").json()["results"]
 
-    assert row["exchange"]["id"] == open_swap.id
+    assert row["exchange"]["id"] == open_driver.id
 
 
 def test_counts(api_client, user):
     create_conversation(user, is_unread=True)
     create_conversation(user, is_unread=True)
-    create_swap(user, "proposed")
+    create_driver(user, "proposed")
 
     assert api_client.get("/conversations/counts").json() == {"exchanges": 1, "unread": 2}
 
@@ -103,7 +103,7 @@ def test_unknown_filter_is_named(api_client):
 
 def test_query_count_is_constant(api_client, user, django_assert_num_queries):
     for state in ("proposed", "meeting_set", "completed"):
-        create_swap(user, state)
+        create_driver(user, state)
 
     with django_assert_num_queries(4):
         api_client.get("/conversations")

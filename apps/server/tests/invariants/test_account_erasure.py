@@ -37,14 +37,16 @@ def list_stored_rows():
 
 def dump_redis():
     redis = get_redis()
-    readers = {
+    read_functions = {
         "string": redis.get,
         "hash": redis.hgetall,
         "set": redis.smembers,
         "list": lambda key: redis.lrange(key, 0, -1),
         "zset": lambda key: redis.zrange(key, 0, -1),
     }
-    return str({key: readers[redis.type(key)](key) for key in redis.keys(build_redis_key("*"))})
+    return str(
+        {key: read_functions[redis.type(key)](key) for key in redis.keys(build_redis_key("*"))}
+    )
 
 
 def test_no_table_holds_the_text_or_contact_details(scenario):

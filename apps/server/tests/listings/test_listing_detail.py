@@ -107,7 +107,7 @@ def test_other_offers_are_limited(api_client, item):
     assert len(detail["other_offers"]) == OTHER_OFFER_LIMIT
 
 
-def test_reading_count_counts_other_readers_of_the_book(api_client, other_client, item):
+def test_reading_count_counts_other_users_reading_the_book(api_client, other_client, item):
     reading_item = {"id": str(uuid4()), "kind": "reading", "book_id": str(item.book_id)}
     other_client.post("/library-items", reading_item)
 

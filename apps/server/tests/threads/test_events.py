@@ -6,6 +6,7 @@ import time_machine
 
 from shelfhop.threads.services.subscriptions import join_thread, leave_thread
 from tests.accounts.factories import UserFactory
+from tests.moderation.reporting import report_as_new_users
 from tests.threads.factories import ThreadPostFactory, create_reading_user
 
 POST = {"text": "Hello"}
@@ -103,3 +104,22 @@ def test_subscriber_in_other_city_receives_nothing(api_client, book, thread_url,
     api_client.post(f"{thread_url}/posts", POST)
 
     assert published_events.get_payloads(distant_user, "thread:post") == []
+
+
+def test_repeated_post_id_is_published_once(subscriber, other_client, thread_url, published_events):
+    body = {**POST, "id": uuid4()}
+    other_client.post(f"{thread_url}/posts", body)
+
+    response = other_client.post(f"{thread_url}/posts", body)
+
+    assert response.json()["id"] == str(body["id"])
+    assert len(published_events.get_payloads(subscriber, "thread:post")) == 1
+
+
+def test_post_hidden_by_reports_leaves_an_open_thread(subscriber, book, published_events):
+    post = ThreadPostFactory(work=book.work)
+
+    report_as_new_users(post, user_count=3)
+
+    [update] = published_events.get_payloads(subscriber, "thread:post")
+    assert (update["post_id"], update["post"]) == (str(post.id), None)

@@ -28,6 +28,7 @@ import {
 } from '../generated/@tanstack/react-query.gen';
 import { buildInfiniteQueryOptions } from '../pagination';
 import { queryClient } from '../queryClient';
+import { sendWithStableId } from '../sendWithStableId';
 
 const SCOPES: CommunityScope[] = ['joined', 'discover', 'all'];
 
@@ -142,7 +143,9 @@ export async function saveBoardPost(
   communityId: string,
   body: BoardPostInputRequest,
 ): Promise<void> {
-  await createBoardPost({ path: { community_id: communityId }, body });
+  await sendWithStableId({ communityId, body }, (id) =>
+    createBoardPost({ path: { community_id: communityId }, body: { ...body, id } }),
+  );
   void invalidateCommunity(communityId);
 }
 

@@ -18,6 +18,7 @@ import {
 import { buildInfiniteQueryOptions, filterItems, mapItems, prependItem } from '../pagination';
 import { persistedQuery } from '../persistedQuery';
 import { queryClient } from '../queryClient';
+import { sendWithStableId } from '../sendWithStableId';
 
 function buildPostsOptions(bookId: string) {
   return buildInfiniteQueryOptions(listThreadPostsOptions({ path: { book_id: bookId } }));
@@ -49,7 +50,9 @@ export function useThreadPosts(bookId: string) {
 export function useCreateThreadPost(bookId: string) {
   return useMutation({
     mutationFn: (body: ThreadPostInputRequest) =>
-      createThreadPost({ path: { book_id: bookId }, body }),
+      sendWithStableId({ bookId, body }, (id) =>
+        createThreadPost({ path: { book_id: bookId }, body: { ...body, id } }),
+      ),
     onSuccess: ({ data: post }) => applyPostUpdate(bookId, { post_id: post.id, post }),
   });
 }

@@ -28,7 +28,7 @@ export function formatMessagePreview({
   if (isFromPeer && message.type === 'proposal' && message.payload.exchange_id === exchange?.id) {
     const { title } = exchange.give_book;
     return {
-      swap: `Offers ${title} in a swap`,
+      two_way: `Offers ${title} in a swap`,
       offered_gift: `Offers you ${title} as a gift`,
       requested_gift: `Asks for ${title} as a gift`,
     }[exchange.kind];

@@ -54,7 +54,7 @@ export function ExchangeBooks({ exchange, onNavigate }: ExchangeBooksProps) {
       {renderItem(firstItem)}
       {secondItem && (
         <>
-          <View style={styles.swapIcon}>
+          <View style={styles.exchangeIcon}>
             <Icon icon={ArrowLeftRight} size={18} color="accentText" />
           </View>
           {renderItem(secondItem)}
@@ -68,7 +68,7 @@ const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   item: { flex: 1, alignItems: 'center', gap: spacing.sm },
   title: { alignSelf: 'stretch', fontSize: 14 },
-  swapIcon: {
+  exchangeIcon: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
     alignItems: 'center',

@@ -36,7 +36,7 @@ const ACTION_ICONS: Record<ExchangeAction, LucideIcon> = {
 };
 
 const PROPOSAL_OPTIONS: { kind: ExchangeKind; label: string; icon: LucideIcon }[] = [
-  { kind: 'swap', label: 'Propose a swap', icon: ArrowLeftRight },
+  { kind: 'two_way', label: 'Propose a swap', icon: ArrowLeftRight },
   { kind: 'offered_gift', label: 'Give a book', icon: Gift },
   { kind: 'requested_gift', label: 'Ask for a book', icon: HandHeart },
 ];

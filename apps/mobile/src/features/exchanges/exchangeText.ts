@@ -13,15 +13,15 @@ export const ACTION_LABELS: Record<ExchangeAction, string> = {
 };
 
 export const PROPOSAL_LABELS: Record<ExchangeKind, string> = {
-  swap: 'Propose swap',
+  two_way: 'Propose swap',
   offered_gift: 'Offer as a gift',
   requested_gift: 'Ask as a gift',
 };
 
 const PROPOSAL_HEADINGS: Record<ExchangeKind, { own: string; peer: string }> = {
-  swap: { own: 'You propose a swap', peer: 'proposes a swap' },
-  offered_gift: { own: 'You offer a gift', peer: 'offers a gift' },
-  requested_gift: { own: 'You ask for a gift', peer: 'asks for a gift' },
+  two_way: { own: 'You proposed a swap', peer: 'proposes a swap' },
+  offered_gift: { own: 'You offered a gift', peer: 'offers a gift' },
+  requested_gift: { own: 'You asked for a gift', peer: 'asks for a gift' },
 };
 
 const CANCELLATION_TEXTS: Record<Exclude<CancellationReason, 'withdrawn'>, string> = {
@@ -35,7 +35,7 @@ const CANCELLATION_TEXTS: Record<Exclude<CancellationReason, 'withdrawn'>, strin
 };
 
 export function getExchangeNoun({ kind }: { kind: ExchangeKind }): string {
-  return kind === 'swap' ? 'swap' : 'gift';
+  return kind === 'two_way' ? 'swap' : 'gift';
 }
 
 export function formatExchangeTitle(items: readonly { book: Book }[]): string {
@@ -59,9 +59,9 @@ export function formatTransition(payload: CardPayload, actorName: string): strin
     case 'proposed':
       return `${actorName} proposed a ${noun}.`;
     case 'accepted':
-      return `${actorName} accepted. ${payload.kind === 'swap' ? 'Both books are' : 'The book is'} reserved.`;
+      return `${actorName} accepted. ${payload.kind === 'two_way' ? 'Both books are' : 'The book is'} reserved.`;
     case 'declined':
-      return `${actorName} declined the ${noun}.`;
+      return `${actorName} declined the ${payload.kind === 'requested_gift' ? 'request' : noun}.`;
     case 'meeting_set':
       return `${actorName} set a meeting.`;
     case 'completed_one':

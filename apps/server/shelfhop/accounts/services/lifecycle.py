@@ -10,7 +10,7 @@ from django.utils import timezone
 from shelfhop.accounts.locks import lock_users
 from shelfhop.accounts.models import DELETED_USER_NAME, Block, User, VerificationCode
 from shelfhop.accounts.services.sessions import revoke_sessions
-from shelfhop.accounts.signals import profile_updated, user_deleted, user_suspended
+from shelfhop.accounts.signals import profile_updated, user_deleted, user_reinstated, user_suspended
 from shelfhop.core.images import delete_images
 
 
@@ -24,6 +24,8 @@ def set_suspension(*, user_id: UUID, is_suspended: bool) -> None:
     if is_suspended:
         revoke_sessions(user.device_sessions.all())
         user_suspended.send(User, user=user)
+    else:
+        user_reinstated.send(User, user=user)
     profile_updated.send(User, user=user, previous_city_id=user.city_id)
 
 

@@ -8,7 +8,11 @@ from django.utils import timezone
 from shelfhop.accounts.locks import lock_active_user
 from shelfhop.accounts.models import User
 from shelfhop.communities.errors import MembershipRemovedError
-from shelfhop.communities.locks import lock_administered_community, lock_community
+from shelfhop.communities.locks import (
+    lock_administered_community,
+    lock_community,
+    lock_user_communities,
+)
 from shelfhop.communities.models import Community, Membership
 from shelfhop.communities.notifications import (
     notify_approval,
@@ -88,13 +92,20 @@ def transfer_admin_role(*, user: User, community_id: UUID, member_id: UUID) -> N
 
 
 def delete_user_memberships(user: User) -> None:
-    memberships = Membership.objects.filter(user=user)
-    communities = Community.objects.filter(id__in=memberships.values("community"))
-    # Lock rows in id order to avoid a deadlock between concurrent account deletions.
-    locked_communities = list(communities.select_for_update(no_key=True).order_by("id"))
-    memberships.delete()
-    for community in locked_communities:
+    communities = lock_user_communities(user)
+    Membership.objects.filter(user=user).delete()
+    for community in communities:
         handle_departure(community=community, user=user)
+
+
+def update_communities_after_suspension_change(user: User) -> None:
+    """A suspended member is not counted, and a suspended admin loses the role."""
+    for community in lock_user_communities(user):
+        update_member_count(community)
+        if not community.admin.is_active:
+            successor = find_successor(community)
+            if successor and successor.is_active:
+                set_admin(community=community, admin_id=successor.id)
 
 
 def delete_join_requests_between(first_user: User, second_user: User) -> None:
@@ -121,12 +132,17 @@ def handle_departure(*, community: Community, user: User) -> None:
     update_member_count(community)
     if community.admin_id != user.id:
         return
-    # A suspended member cannot administer, and so succeeds only when nobody else is left.
-    successors = community.memberships.filter_active().order_by("-user__is_active", "joined_at")
-    if successor := successors.first():
-        set_admin(community=community, admin_id=successor.user_id)
+    if successor := find_successor(community):
+        set_admin(community=community, admin_id=successor.id)
     else:
         community.delete()
+
+
+def find_successor(community: Community) -> User | None:
+    # A suspended member cannot administer, and so comes last.
+    memberships = community.memberships.filter_active().order_by("-user__is_active", "joined_at")
+    membership = memberships.select_related("user").first()
+    return membership.user if membership else None
 
 
 def set_admin(*, community: Community, admin_id: UUID) -> None:
@@ -139,5 +155,7 @@ def set_admin(*, community: Community, admin_id: UUID) -> None:
 
 
 def update_member_count(community: Community) -> None:
-    community.member_count = community.memberships.filter_active().count()
+    community.member_count = (
+        community.memberships.filter_active().filter(user__is_active=True).count()
+    )
     community.save(update_fields=["member_count"])

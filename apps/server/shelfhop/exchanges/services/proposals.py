@@ -61,7 +61,7 @@ def resolve_kind(*, proposer: User, give_item: LibraryItem, return_item: Library
             raise InvalidInputError({"give_item_id": ["Choose one of your own books."]})
         if return_item.owner_id == proposer.id:
             raise InvalidInputError({"return_item_id": ["Choose one of their books."]})
-        return Exchange.Kind.SWAP
+        return Exchange.Kind.TWO_WAY
     if is_proposer_giving:
         return Exchange.Kind.OFFERED_GIFT
     if give_item.mode == LibraryItem.Mode.EXCHANGE:

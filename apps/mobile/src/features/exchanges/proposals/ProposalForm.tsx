@@ -25,7 +25,7 @@ import {
 import { ProposalSlot } from './ProposalSlot';
 
 const KIND_OPTIONS: { value: ExchangeKind; label: string }[] = [
-  { value: 'swap', label: 'Swap' },
+  { value: 'two_way', label: 'Swap' },
   { value: 'offered_gift', label: 'Give' },
   { value: 'requested_gift', label: 'Ask for' },
 ];

@@ -14,7 +14,7 @@ export interface ProposalDraft extends Partial<Record<ProposalSide, ItemSummary>
 
 /** The items that each kind needs, with the one that the user gets first. */
 export const SIDES_BY_KIND: Record<ExchangeKind, [ProposalSide, ...ProposalSide[]]> = {
-  swap: ['peerItem', 'ownItem'],
+  two_way: ['peerItem', 'ownItem'],
   offered_gift: ['ownItem'],
   requested_gift: ['peerItem'],
 };
@@ -27,7 +27,7 @@ export function suggestDraft(ownItem?: ItemSummary, peerItem?: ItemSummary): Pro
   if (ownItem?.mode === 'give' && !peerItem) {
     return { kind: 'offered_gift', ownItem };
   }
-  return { kind: 'swap', ownItem, peerItem };
+  return { kind: 'two_way', ownItem, peerItem };
 }
 
 export function findEmptySide(draft: ProposalDraft): ProposalSide | undefined {
@@ -46,6 +46,6 @@ export function buildProposalRequest(
   return {
     conversation_id: conversationId,
     give_item_id: giveItem.id,
-    return_item_id: draft.kind === 'swap' ? draft.peerItem?.id : null,
+    return_item_id: draft.kind === 'two_way' ? draft.peerItem?.id : null,
   };
 }

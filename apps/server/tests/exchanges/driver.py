@@ -38,8 +38,8 @@ def build_meeting(*, days_ahead=3, **fields):
     return {"label": "National Library", "local_time": local_time, "pin": PIN, **fields}
 
 
-class Swap:
-    """A swap in `state`. Users and items that are not given are created."""
+class ExchangeDriver:
+    """A two-way exchange in `state`. Users and items that are not given are created."""
 
     def __init__(self, state="proposed", *, give_item=None, return_item=None):
         self.give_item = give_item or OfferedItemFactory(owner=UserFactory())
