@@ -1,4 +1,5 @@
-// Playwright starts this script: the API and the worker, on an empty database of their own.
+// Playwright starts this script: the API and the worker, on a database of their own.
+// The database starts empty, or with the development seed if SEED_DATABASE is set.
 import { fileURLToPath } from 'node:url';
 
 import { defineServerProcess, runManagementCommand, runProcesses } from './processes.mjs';
@@ -19,6 +20,9 @@ Object.assign(process.env, {
 });
 
 runManagementCommand('prepare_database', '--reset');
+if (process.env.SEED_DATABASE) {
+  runManagementCommand('seed');
+}
 
 await runProcesses([
   defineServerProcess(

@@ -2,19 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import { chooseFiles, fillField, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { buildUniqueTitle, createItem } from './support/library';
 import { callApi, createUser, listDeliveries, TEST_PASSWORD } from './support/users';
 
 const NEW_PASSWORD = 'a-brand-new-passphrase';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 async function waitForCode(recipient: string) {
   await expect.poll(() => listDeliveries(recipient)).not.toHaveLength(0);
@@ -114,9 +107,7 @@ test('a user uploads a profile photo', async ({ openApp }) => {
   await pressButton(page, 'Add a photo');
   const photo = { name: 'photo.png', mimeType: 'image/png', buffer: await page.screenshot() };
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from gallery');
-  await (await fileChooser).setFiles(photo);
+  await chooseFiles(page, 'Choose from gallery', photo);
 
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
   expect((await callApi(user, 'GET', '/me')).photo_url).not.toBeNull();

@@ -5,9 +5,9 @@ import {
   createChat,
   markCompleted,
   openConversation,
-  pressButton,
   sendMessage,
 } from './support/chat';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { callApi, createUser } from './support/users';
 

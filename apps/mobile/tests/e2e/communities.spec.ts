@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { buildUniqueTitle } from './support/library';
 import { callApi, createUser, MONTEVIDEO_ID, TEST_PASSWORD, type TestUser } from './support/users';
@@ -12,10 +11,6 @@ function createCommunity(admin: TestUser, joinPolicy: 'open' | 'approval') {
     description: 'We swap on Sundays.',
     join_policy: joinPolicy,
   });
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('acceptance 10: join an open community and post a Seeking note', async ({ openApp }) => {

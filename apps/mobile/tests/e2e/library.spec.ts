@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { chooseFiles, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { buildUniqueTitle, createItem } from './support/library';
 import { callApi, createUser, type TestUser } from './support/users';
@@ -9,10 +10,6 @@ async function openLibrary(openApp, user: TestUser): Promise<Page> {
   await page.getByRole('tab', { name: 'Library' }).click();
   await expect(page.getByText(/^\d+ books?$/)).toBeVisible();
   return page;
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 function getRow(page: Page, title: string) {
@@ -25,11 +22,9 @@ async function listOfferedItems(user: TestUser) {
 
 async function pickPhotos(page: Page, count: number) {
   const buffer = await page.screenshot();
-  const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Add photo').click();
-  await getButton(page, 'Choose from gallery').click();
   const files = Array(count).fill({ name: 'photo.png', mimeType: 'image/png', buffer });
-  await (await fileChooser).setFiles(files);
+  await chooseFiles(page, 'Choose from gallery', files);
   await expect(getButton(page, `View photo ${count}`)).toBeVisible();
 }
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './support/chat';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { buildUniqueTitle, createItem } from './support/library';
 import { callApi, createUser } from './support/users';

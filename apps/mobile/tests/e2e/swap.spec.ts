@@ -2,14 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { markCompleted, pressButton, sendMessage } from './support/chat';
+import { markCompleted, sendMessage } from './support/chat';
+import { fillField, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { buildUniqueTitle } from './support/library';
 import { TEST_PASSWORD } from './support/users';
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 async function register(page: Page, displayName: string) {
   await pressButton(page, 'Create account');

@@ -2,22 +2,21 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { chooseFiles } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { buildUniqueTitle, createItem } from './support/library';
 import { callApi, createUser } from './support/users';
 
-async function chooseFile(page: Page, content: string | Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
+async function chooseCsvFile(page: Page, content: string | Buffer) {
   const file = { name: 'books.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
-  await (await fileChooser).setFiles(file);
+  await chooseFiles(page, 'Choose a file', file);
 }
 
 test('a Goodreads export is imported into the library', async ({ openApp }) => {
   const wantedTitle = buildUniqueTitle('Niebla');
   const page = await openApp(await createUser('Ida Holm'), '/import');
 
-  await chooseFile(
+  await chooseCsvFile(
     page,
     [
       'Title,Author,ISBN13,Exclusive Shelf',
@@ -43,7 +42,7 @@ test('an exported library imports into another account unchanged', async ({ open
   await exportPage.getByRole('button', { name: 'Export my library' }).click();
   const importPage = await openApp(importer, '/import');
 
-  await chooseFile(importPage, await readFile(await (await download).path()));
+  await chooseCsvFile(importPage, await readFile(await (await download).path()));
   await importPage.getByRole('button', { name: 'Import 1 book' }).click();
 
   await expect(importPage.getByRole('heading', { name: '1 book added' })).toBeVisible();

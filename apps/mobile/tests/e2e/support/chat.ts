@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './controls';
 import { buildUniqueTitle, createItem } from './library';
 import { callApi, createUser, type TestUser } from './users';
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 export async function sendMessage(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);

@@ -5,7 +5,11 @@ import type { TestUser } from './users';
 
 interface Fixtures {
   /** Opens the app on a new phone (a browser context), signed in as `user` or as a guest. */
-  openApp: (user?: TestUser | null, path?: string) => Promise<Page>;
+  openApp: (
+    user?: TestUser | null,
+    path?: string,
+    preparePage?: (page: Page) => Promise<unknown>,
+  ) => Promise<Page>;
 }
 
 function buildStorageState(origin: string, user?: TestUser | null) {
@@ -20,12 +24,13 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
-    await provide(async (user, path = '/') => {
+    await provide(async (user, path = '/', preparePage) => {
       const context = await browser.newContext({ storageState: buildStorageState(baseURL!, user) });
       contexts.push(context);
       await context.addInitScript(`window.previewServerUrl = '${SERVER_URL}'`);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
+      await preparePage?.(page);
       await page.goto(path);
       return page;
     });

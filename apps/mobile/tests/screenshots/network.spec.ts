@@ -1,0 +1,63 @@
+import { SERVER_URL } from '../e2e/support/addresses';
+import { expect, test } from '../e2e/support/fixtures';
+import { waitForContent } from '../e2e/support/layout';
+import { captureState } from './support/capture';
+import { findCommunity, findConversation, findListing, getSeedUser } from './support/data';
+import { openScreen } from '../e2e/support/navigation';
+
+// Everything but the session's own requests, so that the app still starts.
+const DATA_REQUESTS = new RegExp(`^${SERVER_URL}/api/v1/(?!me$|auth/|health)`);
+
+async function listDataScreens(): Promise<[name: string, screen: string, params?: object][]> {
+  const listing = await findListing('The Great Gatsby');
+  const conversation = await findConversation('Ana Ruiz');
+  const community = await findCommunity('Riverside Readers');
+  return [
+    ['home', 'Home'],
+    ['matches', 'Matches'],
+    ['library', 'Library'],
+    ['search', 'Search'],
+    ['listing', 'ListingDetail', { itemId: listing.id }],
+    ['user', 'UserProfile', { userId: listing.owner.id }],
+    ['chats', 'Chats'],
+    ['chat', 'Chat', { conversationId: conversation.id }],
+    ['meeting', 'Meeting', { exchangeId: conversation.exchange.id }],
+    ['communities', 'Communities'],
+    ['community', 'CommunityDetail', { communityId: community.id }],
+    ['thread', 'BookThread', { bookId: listing.book.id }],
+    ['reading-now', 'ReadingNow'],
+    ['notifications', 'NotificationSettings'],
+  ];
+}
+
+test('loading', async ({ openApp }) => {
+  const page = await openApp(await getSeedUser(), '/', (newPage) =>
+    newPage.route(DATA_REQUESTS, () => {}),
+  );
+  for (const [name, screen, params] of await listDataScreens()) {
+    await openScreen(page, screen, params);
+    await captureState(page, `${name}-loading`, { isLoading: true });
+  }
+});
+
+test('a server error', async ({ openApp }) => {
+  const page = await openApp(await getSeedUser(), '/', (newPage) =>
+    newPage.route(DATA_REQUESTS, (route) => route.fulfill({ status: 500 })),
+  );
+  for (const [name, screen, params] of await listDataScreens()) {
+    await openScreen(page, screen, params);
+    await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
+    await captureState(page, `${name}-error`);
+  }
+});
+
+test('offline after a start on Home', async ({ openApp }) => {
+  const page = await openApp(await getSeedUser());
+  await expect(page.getByRole('group', { name: /^Match with/ }).first()).toBeVisible();
+  await waitForContent(page);
+  await page.context().setOffline(true);
+  for (const [name, screen, params] of await listDataScreens()) {
+    await openScreen(page, screen, params);
+    await captureState(page, `${name}-offline`);
+  }
+});

@@ -1,0 +1,44 @@
+import { pressButton } from '../e2e/support/controls';
+import { test } from '../e2e/support/fixtures';
+import { callApi } from '../e2e/support/users';
+import { captureState } from './support/capture';
+import { createUserInEmptyCity, getSeedUser } from './support/data';
+import { configureDevice, openScreen } from '../e2e/support/navigation';
+
+const SCREENS_BY_NAME = {
+  profile: 'Profile',
+  edit: 'EditProfile',
+  location: 'LocationSettings',
+  ratings: 'ReceivedRatings',
+  notifications: 'NotificationSettings',
+  appearance: 'AppearanceSettings',
+  privacy: 'PrivacySettings',
+  account: 'Account',
+  deletion: 'AccountDeletion',
+  about: 'About',
+};
+
+test('profile and settings', async ({ openApp }) => {
+  const page = await openApp(await getSeedUser());
+  for (const [name, screen] of Object.entries(SCREENS_BY_NAME)) {
+    await openScreen(page, screen);
+    await captureState(page, name);
+  }
+  await openScreen(page, 'PasswordChange');
+  await pressButton(page, 'Save password');
+  await captureState(page, 'password-field-errors');
+});
+
+test('an unverified user with a block and no notification permission', async ({ openApp }) => {
+  const user = await createUserInEmptyCity();
+  const blockedUser = await createUserInEmptyCity('Sam Reed');
+  await callApi(user, 'PUT', `/blocks/${blockedUser.id}`);
+  const page = await openApp(user);
+  await configureDevice(page, { notificationPermission: 'denied' });
+  await openScreen(page, 'NotificationSettings');
+  await captureState(page, 'notifications-denied');
+  await openScreen(page, 'BlockedUsers');
+  await captureState(page, 'blocked');
+  await openScreen(page, 'EmailVerification');
+  await captureState(page, 'email-verification');
+});
