@@ -69,6 +69,8 @@ export async function startAccountSync(
 
   return () => {
     appStateSubscription.remove();
+    // Android can stop the app in the background, and queries do not retry while it is unfocused.
+    focusManager.setFocused(true);
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     closeSocket();
     OUTBOXES.forEach((outbox) => outbox.close());
