@@ -17,6 +17,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A browser scrolls an `overflow: hidden` box to a field that takes focus while its sheet opens. */
+      [role='dialog'] > div {
+        overflow: clip !important;
+      }
       input,
       textarea {
         outline: none;

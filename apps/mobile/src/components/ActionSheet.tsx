@@ -25,7 +25,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
   return (
     <Sheet
       {...sheetProps}
-      footer={<Button label="Cancel" variant="secondary" size="medium" onPress={onClose} />}
+      footer={<Button label="Close" variant="secondary" size="medium" onPress={onClose} />}
     >
       <View>
         {actions.map(({ label, icon, isDestructive, onPress }) => (

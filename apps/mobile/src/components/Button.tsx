@@ -9,6 +9,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useCompactWindow } from './useCompactWindow';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'ghost';
 
@@ -44,6 +45,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isNarrow } = useCompactWindow();
   const labelColor = LABEL_COLORS[variant];
 
   return (
@@ -54,14 +56,14 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.target, isDisabled && styles.disabled, style]}
     >
-      <View style={[styles.surface, styles[variant], styles[size]]}>
+      <View style={[styles.surface, styles[variant], styles[size], isNarrow && styles.narrow]}>
         {isBusy && <ActivityIndicator aria-hidden size="small" color={colors[labelColor]} />}
         {icon && !isBusy && <Icon icon={icon} size={18} color={labelColor} />}
         <Text
           variant="rowTitle"
           color={labelColor}
           align="center"
-          style={[styles.label, styles[`${size}Label`]]}
+          style={[styles.label, styles[`${size}Label`], isNarrow && styles.smallLabel]}
         >
           {label}
         </Text>
@@ -87,6 +89,7 @@ const useStyles = createStyles((colors) => ({
   small: { minHeight: 40, borderRadius: radii.md, paddingHorizontal: 14 },
   medium: { minHeight: 48, borderRadius: radii.field, paddingHorizontal: spacing.lg },
   large: { minHeight: 52, borderRadius: radii.lg, paddingHorizontal: spacing.md },
+  narrow: { gap: 6, paddingHorizontal: 9 },
   label: { flexShrink: 1 },
   smallLabel: { fontSize: 14 },
   mediumLabel: {},

@@ -8,6 +8,7 @@ import { radii, spacing } from '@/theme/metrics';
 import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useCompactWindow } from './useCompactWindow';
 
 type EmptyStateAction = Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isBusy'>;
 
@@ -29,12 +30,13 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps) {
   const styles = useStyles();
+  const { isShort } = useCompactWindow();
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShort && styles.shortContainer]}>
       {illustration}
       {icon && (
-        <View style={styles.iconTile}>
+        <View style={[styles.iconTile, isShort && styles.shortIconTile]}>
           <Icon icon={icon} size={26} color="accentText" />
         </View>
       )}
@@ -46,10 +48,12 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      <View style={styles.actions}>
-        {action && <Button size="medium" {...action} />}
-        {secondaryAction && <Button size="medium" variant="secondary" {...secondaryAction} />}
-      </View>
+      {(action || secondaryAction) && (
+        <View style={styles.actions}>
+          {action && <Button size="medium" {...action} />}
+          {secondaryAction && <Button size="medium" variant="secondary" {...secondaryAction} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -61,6 +65,9 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.xxl,
     paddingHorizontal: spacing.gutter,
   },
+  // Keeps the first action above the tab bar.
+  shortContainer: { paddingVertical: spacing.md },
+  shortIconTile: { marginBottom: 0, padding: spacing.md, borderRadius: radii.lg },
   iconTile: {
     marginBottom: spacing.sm,
     padding: 18,

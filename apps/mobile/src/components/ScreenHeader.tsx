@@ -8,6 +8,10 @@ import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useCompactWindow } from './useCompactWindow';
+
+// The characters of a large title that fit beside two actions.
+const MAX_TITLE_LENGTHS = { narrow: 12, regular: 16 };
 
 export interface ScreenHeaderProps {
   variant?: 'large' | 'pushed' | 'modal';
@@ -31,6 +35,9 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const isLarge = variant === 'large';
   const isModal = variant === 'modal';
+  const { isNarrow } = useCompactWindow();
+  const maxTitleLength = isNarrow ? MAX_TITLE_LENGTHS.narrow : MAX_TITLE_LENGTHS.regular;
+  const largeTitleVariant = (title?.length ?? 0) > maxTitleLength ? 'heading' : 'title';
 
   return (
     <View style={styles.header}>
@@ -50,7 +57,7 @@ export function ScreenHeader({
         {headerContent ??
           (title ? (
             <Text
-              variant={isLarge ? 'title' : 'subheading'}
+              variant={isLarge ? largeTitleVariant : 'subheading'}
               role="heading"
               align={isLarge ? undefined : 'center'}
               numberOfLines={1}

@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';
-import { COMPACT_WINDOW_WIDTH, MIN_TARGET_SIZE, radii, spacing } from '@/theme/metrics';
+import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/metrics';
 
 import { Icon } from './Icon';
 import { SelectionIndicator } from './SelectionIndicator';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useCompactWindow } from './useCompactWindow';
 
 export interface SegmentOption<Value extends string> {
   value: Value;
@@ -34,7 +35,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const { isNarrow } = useCompactWindow();
   const isTabList = role === 'tab';
 
   return (
@@ -57,7 +58,7 @@ export function SegmentedControl<Value extends string>({
           >
             <SelectionIndicator isSelected={isSelected} style={styles.indicator} />
             {option.icon && <Icon icon={option.icon} size={15} color={color} />}
-            <Text variant="control" color={color} style={isCompact && styles.compactLabel}>
+            <Text variant="control" color={color} style={isNarrow && styles.compactLabel}>
               {option.label}
             </Text>
             {option.count !== undefined && (

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { durations } from '@/theme/metrics';
 
+import { registerOpenSheet } from './openSheetStore';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 /** Mounts its panel above the navigator while it is open, and until it has slid out of view. */
@@ -16,6 +17,8 @@ export function Sheet(props: SheetPanelProps) {
   if (props.isOpen && !isMounted) {
     setIsMounted(true);
   }
+
+  useEffect(() => (props.isOpen ? registerOpenSheet() : undefined), [props.isOpen]);
 
   // A keyboard would cover the opening sheet, and outlive the closing one.
   useEffect(() => {

@@ -8,6 +8,7 @@ const MILLISECONDS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const DAYS_PER_WEEK = 7;
+const MAX_DAYS_WITHOUT_YEAR = 180;
 
 export function formatTime(date: DateInput): string {
   return format(date, 'HH:mm');
@@ -21,8 +22,10 @@ export function formatMonth(date: DateInput): string {
   return format(date, 'MMMM yyyy');
 }
 
+/** Short enough to share a line with a name. */
 function formatShortDate(date: DateInput, now: Date): string {
-  return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
+  const isRecent = differenceInCalendarDays(now, date) <= MAX_DAYS_WITHOUT_YEAR;
+  return format(date, isRecent || isSameYear(date, now) ? 'd MMM' : 'MMM yyyy');
 }
 
 /** "14:20" today, "Thu" within a week, otherwise "2 Jan". */

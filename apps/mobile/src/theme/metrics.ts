@@ -12,6 +12,3 @@ export const FIELD_HEIGHT = 52;
 export const TAB_BAR_HEIGHT = 62;
 export const DISABLED_OPACITY = 0.45;
 export const PRESSED_OPACITY = 0.65;
-
-/** Windows narrower than this get the compact form of the tab bar and of segmented controls. */
-export const COMPACT_WINDOW_WIDTH = 360;

@@ -14,6 +14,8 @@ interface BookRowProps {
   coverWidth?: number;
   onPress?: () => void;
   trailing?: ReactNode;
+  /** Ends the author's line, which leaves the title and the children their full width. */
+  annotation?: ReactNode;
   /** Shown under the author. */
   children?: ReactNode;
 }
@@ -23,18 +25,22 @@ export function BookRow({
   coverWidth = coverWidths.row,
   onPress,
   trailing,
+  annotation,
   children,
 }: BookRowProps) {
   const content = (
     <View style={styles.row}>
       <BookCover book={book} width={coverWidth} />
       <View style={styles.text}>
-        <Text variant="rowTitle" numberOfLines={2}>
+        <Text variant="rowTitle" align="left" numberOfLines={2}>
           {book.title}
         </Text>
-        <Text variant="caption" numberOfLines={1}>
-          {formatAuthors(book)}
-        </Text>
+        <View style={styles.authorLine}>
+          <Text variant="caption" align="left" numberOfLines={1} style={styles.authors}>
+            {formatAuthors(book)}
+          </Text>
+          {annotation}
+        </View>
         {children}
       </View>
       {trailing}
@@ -47,4 +53,6 @@ export function BookRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
   text: { flex: 1, gap: 2 },
+  authorLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  authors: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListSkeleton } from '@/components/ListSkeleton';
+import { FormSkeleton } from '@/components/FormSkeleton';
 import { QueryPlaceholder, type QueryState } from '@/components/QueryPlaceholder';
 import { ScreenLayout } from '@/components/ScreenLayout';
 
@@ -16,14 +16,14 @@ interface QueryScreenProps<Data> {
 export function QueryScreen<Data>({
   query,
   variant,
-  loadingView = <ListSkeleton rowCount={3} />,
+  loadingView = <FormSkeleton />,
   children,
 }: QueryScreenProps<Data>) {
   if (query.data !== undefined) {
     return children(query.data);
   }
   return (
-    <ScreenLayout variant={variant} isScrollable>
+    <ScreenLayout variant={variant}>
       <QueryPlaceholder query={query} loadingView={loadingView} />
     </ScreenLayout>
   );

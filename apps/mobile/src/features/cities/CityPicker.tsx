@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
@@ -13,7 +13,7 @@ import { joinDetails } from '@/lib/text';
 import { spacing } from '@/theme/metrics';
 
 import { type City, formatCityArea } from './city';
-import { searchCities } from './searchCities';
+import { getCitySearchIndex, searchCities } from './searchCities';
 import { suggestCities } from './suggestCities';
 
 export interface CityPickerProps {
@@ -23,7 +23,15 @@ export interface CityPickerProps {
 
 export function CityPicker({ selectedCityId, onSelect }: CityPickerProps) {
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => (query.trim() ? searchCities(query) : suggestCities(getDeviceTimeZone())), [query]);
+  const matches = useMemo(
+    () => (query.trim() ? searchCities(query) : suggestCities(getDeviceTimeZone())),
+    [query],
+  );
+
+  // Builds the index before the first keystroke needs it.
+  useEffect(() => {
+    getCitySearchIndex();
+  }, []);
 
   const emptyView = query.trim() ? (
     <EmptyState

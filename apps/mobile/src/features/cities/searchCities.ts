@@ -21,7 +21,7 @@ const MAX_QUERY_WORD_COUNT = 8;
 
 let searchIndex: SearchIndex | undefined;
 
-function getCitySearchIndex(): SearchIndex {
+export function getCitySearchIndex(): SearchIndex {
   const { names, areas } = getCityTable();
   searchIndex ??= {
     nameKeys: normalizeSearchText(`|${names.join('|\n|')}|`)

@@ -69,9 +69,19 @@ function MemberControls({ community, member, state }: MemberRowProps) {
 
 export const MemberRow = memo(function MemberRow(props: MemberRowProps) {
   const { id, user } = props.member;
+  const isCurrentUser = useCurrentUserId() === user.id;
 
   return (
-    <UserRow user={user} subtitle={<UserStatsLine user={user} />}>
+    <UserRow
+      user={user}
+      subtitle={
+        <UserStatsLine
+          user={user}
+          proximity={isCurrentUser ? 'You' : undefined}
+          hasExchangeCount={props.state === 'active'}
+        />
+      }
+    >
       {/* The key keeps a recycled row from inheriting another member's open sheet. */}
       <MemberControls key={id} {...props} />
     </UserRow>

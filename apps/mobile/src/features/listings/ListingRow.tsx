@@ -7,9 +7,7 @@ import type { Listing } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { BookCover } from '@/features/books/BookCover';
-import { formatAuthors } from '@/features/books/bookText';
+import { BookRow } from '@/features/books/BookRow';
 import { CONDITION_LABELS } from '@/features/books/labels';
 import { formatProximity, formatRating } from '@/features/users/formatting';
 import { getFirstName, joinDetails } from '@/lib/text';
@@ -34,39 +32,34 @@ export const ListingRow = memo(function ListingRow({ listing, isWanted, onOpen }
   };
 
   return (
-    <Touchable onPress={openListing} style={styles.row}>
-      <BookCover book={book} width={coverWidths.result} />
-      <View style={styles.body}>
-        <Text variant="rowTitle" numberOfLines={2}>
-          {book.title}
+    <BookRow
+      book={book}
+      coverWidth={coverWidths.result}
+      onPress={openListing}
+      annotation={
+        <Text variant="mono" numberOfLines={1} style={styles.proximity}>
+          {formatProximity(owner)}
         </Text>
-        <Text variant="caption" numberOfLines={1}>
-          {formatAuthors(book)}
-        </Text>
-        <View style={styles.details}>
-          {isWanted && <Badge label="You want it" tone="accent" />}
-          {condition && <Badge label={CONDITION_LABELS[condition]} />}
-          {listing.mode === 'give' && <Badge label="Gift" tone="success" />}
-          <View style={styles.owner}>
-            {isRated && <Icon icon={Star} size={13} color="gold" isFilled />}
-            <Text variant="caption" numberOfLines={1} style={styles.ownerName}>
-              {joinDetails([getFirstName(owner.display_name), isRated && formatRating(owner)])}
-            </Text>
-          </View>
+      }
+    >
+      <View style={styles.details}>
+        {isWanted && <Badge label="You want it" tone="accent" />}
+        {condition && <Badge label={CONDITION_LABELS[condition]} />}
+        {listing.mode === 'give' && <Badge label="Gift" tone="success" />}
+        <View style={styles.owner}>
+          {isRated && <Icon icon={Star} size={13} color="gold" isFilled />}
+          <Text variant="caption" numberOfLines={1} style={styles.ownerName}>
+            {joinDetails([getFirstName(owner.display_name), isRated && formatRating(owner)])}
+          </Text>
         </View>
       </View>
-      <Text variant="mono" numberOfLines={2} align="right" style={styles.proximity}>
-        {formatProximity(owner)}
-      </Text>
-    </Touchable>
+    </BookRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 11 },
-  body: { flex: 1, gap: 2 },
   details: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
   owner: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   ownerName: { flexShrink: 1 },
-  proximity: { maxWidth: '28%' },
+  proximity: { maxWidth: '50%' },
 });

@@ -8,7 +8,7 @@ import { getVisibleBounds } from '@/lib/mercator';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { findPlaceNames, selectRingRadiiKm } from './landmarks';
+import { findPlaceNames, isRingLabelCovered, selectRingRadiiKm } from './landmarks';
 import { MapCredit } from './MapCredit';
 import { MapLabel } from './MapLabel';
 import { findTilePackAt, findTilePackInBounds, MIN_ZOOM } from './tilePacks';
@@ -50,13 +50,15 @@ export function BaseMap({
         strokeColor: colors.outline,
       }))
     : [];
-  const ringLabels: MapMarker[] = rings.flatMap(({ center, radiusKm }) =>
-    [radiusKm, -radiusKm].map((offsetKm) => ({
-      id: `ring:${offsetKm}:${scheme}`,
-      position: offsetNorth(center, offsetKm),
-      view: <MapLabel text={`${radiusKm} km`} isSmall />,
-    })),
-  );
+  const ringLabels: MapMarker[] = rings
+    .flatMap(({ center, radiusKm }) =>
+      [radiusKm, -radiusKm].map((offsetKm) => ({
+        id: `ring:${offsetKm}:${scheme}`,
+        position: offsetNorth(center, offsetKm),
+        view: <MapLabel text={`${radiusKm} km`} isSmall />,
+      })),
+    )
+    .filter(({ position }) => !isRingLabelCovered(position, placeNames, camera.zoom));
   const placeLabels: MapMarker[] = placeNames.map(({ name, position }) => ({
     id: `place:${position.lat},${position.lng}:${scheme}`,
     position,

@@ -18,6 +18,7 @@ export interface PlaceName {
 
 const MAX_PLACE_NAME_COUNT = 24;
 const PLACE_NAME_SPACING = { x: 120, y: 44 };
+const RING_LABEL_SPACING = { x: 70, y: 20 };
 const RING_RADII_KM = [0.5, 1, 2, 3, 5, 10, 15, 25, 50, 100];
 const MIN_RING_SPACING_POINTS = 44;
 
@@ -45,13 +46,28 @@ export function findPlaceNames(camera: MapCamera, size: MapSize): PlaceName[] {
   return places;
 }
 
-function areLabelsOverlapping(first: Coordinates, second: Coordinates, zoom: number): boolean {
+export function isRingLabelCovered(
+  position: Coordinates,
+  places: PlaceName[],
+  zoom: number,
+): boolean {
+  return places.some((place) =>
+    areLabelsOverlapping(place.position, position, zoom, RING_LABEL_SPACING),
+  );
+}
+
+function areLabelsOverlapping(
+  first: Coordinates,
+  second: Coordinates,
+  zoom: number,
+  minDistance = PLACE_NAME_SPACING,
+): boolean {
   const firstPoint = projectPosition(first);
   const secondPoint = projectPosition(second);
   const worldSize = getWorldSize(zoom);
   return (
-    Math.abs(firstPoint.x - secondPoint.x) * worldSize < PLACE_NAME_SPACING.x &&
-    Math.abs(firstPoint.y - secondPoint.y) * worldSize < PLACE_NAME_SPACING.y
+    Math.abs(firstPoint.x - secondPoint.x) * worldSize < minDistance.x &&
+    Math.abs(firstPoint.y - secondPoint.y) * worldSize < minDistance.y
   );
 }
 

@@ -10,10 +10,14 @@ import { CoverFan } from '@/components/CoverFan';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { useLibraryItems } from '@/features/library/useLibrary';
+import { formatCount } from '@/lib/text';
 import { spacing } from '@/theme/metrics';
 
 export function EmptyMatches() {
   const navigation = useNavigation();
+  const itemCount =
+    useLibraryItems('offered').items.length + useLibraryItems('wanted').items.length;
 
   return (
     <View style={styles.container}>
@@ -23,6 +27,7 @@ export function EmptyMatches() {
           Add books you offer or want to see matches
         </Text>
         <Text variant="caption" align="center">
+          {itemCount > 0 && `No match yet for the ${formatCount(itemCount, 'book')} you added. `}
           The more you add, the sooner one turns up.
         </Text>
         <Button

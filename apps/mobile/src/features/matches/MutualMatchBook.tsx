@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ItemSummary, UserSummary } from '@/api/generated';
 import { Text } from '@/components/Text';
-import { COMPACT_WINDOW_WIDTH, spacing } from '@/theme/metrics';
+import { useCompactWindow } from '@/components/useCompactWindow';
+import { spacing } from '@/theme/metrics';
 
 import { MatchCover } from './MatchCover';
 import { MoreBooksLink } from './MoreBooksLink';
@@ -19,13 +20,13 @@ interface MutualMatchBookProps {
 }
 
 export function MutualMatchBook({ label, item, bookCount, user }: MutualMatchBookProps) {
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const { isNarrow } = useCompactWindow();
   const languageName = useForeignLanguageName(item.book);
 
   return (
     <View style={styles.column}>
       <Text variant="label">{label}</Text>
-      <MatchCover item={item} width={isCompact ? COMPACT_COVER_WIDTH : COVER_WIDTH} />
+      <MatchCover item={item} width={isNarrow ? COMPACT_COVER_WIDTH : COVER_WIDTH} />
       <View style={styles.caption}>
         <Text variant="control" align="center" numberOfLines={2}>
           {item.book.title}

@@ -1,11 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ItemSummary, UserSummary } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
+import { useCompactWindow } from '@/components/useCompactWindow';
 import { formatAuthors } from '@/features/books/bookText';
 import { CONDITION_LABELS } from '@/features/books/labels';
-import { COMPACT_WINDOW_WIDTH, coverWidths, spacing } from '@/theme/metrics';
+import { coverWidths, spacing } from '@/theme/metrics';
 
 import { MatchCover } from './MatchCover';
 import { MoreBooksLink } from './MoreBooksLink';
@@ -21,12 +22,12 @@ interface OneWayMatchBookProps {
 }
 
 export function OneWayMatchBook({ label, item, bookCount, user }: OneWayMatchBookProps) {
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const { isNarrow } = useCompactWindow();
   const languageName = useForeignLanguageName(item.book);
 
   return (
     <View style={styles.row}>
-      <MatchCover item={item} width={isCompact ? coverWidths.rail : COVER_WIDTH} />
+      <MatchCover item={item} width={isNarrow ? coverWidths.rail : COVER_WIDTH} />
       <View style={styles.details}>
         <Text variant="label">{label}</Text>
         <Text variant="subheading" numberOfLines={3}>

@@ -44,7 +44,10 @@ export function PhotoSourceSheet({
   };
 
   const pickPhotos = async (source: ImageSource) => {
-    const result = await imagePicker.pickImages({ source, maxCount });
+    const result = await imagePicker
+      .pickImages({ source, maxCount })
+      // Copying the picked files fails on a full disk.
+      .catch(() => ({ status: 'unavailable' }) as const);
     if (result.status === 'picked') {
       acceptFiles(result.files);
     } else if (result.status === 'denied') {

@@ -47,6 +47,7 @@ export function LanguagesField({ control }: { control: Control<ProfileValues> })
       <LanguagePickerSheet
         isOpen={isPickerOpen}
         onClose={closePicker}
+        role="checkbox"
         selectedLanguages={field.value}
         onSelect={toggleLanguage}
         footer={<Button label="Done" onPress={closePicker} />}

@@ -17,7 +17,7 @@ interface LanguageFilterProps {
 export function LanguageFilter({ languages, onChange }: LanguageFilterProps) {
   const me = useCurrentUser();
   const [isOpen, setIsOpen] = useState(false);
-  const close = () => setIsOpen(false);
+  const closeSheet = () => setIsOpen(false);
 
   return (
     <>
@@ -28,7 +28,7 @@ export function LanguageFilter({ languages, onChange }: LanguageFilterProps) {
       />
       <LanguagePickerSheet
         isOpen={isOpen}
-        onClose={close}
+        onClose={closeSheet}
         role="checkbox"
         selectedLanguages={languages}
         suggestedLanguages={me.languages}
@@ -37,7 +37,7 @@ export function LanguageFilter({ languages, onChange }: LanguageFilterProps) {
           <FilterSheetFooter
             canReset={languages.length > 0}
             onReset={() => onChange([])}
-            onDone={close}
+            onDone={closeSheet}
           />
         }
       />

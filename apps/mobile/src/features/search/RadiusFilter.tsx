@@ -31,11 +31,11 @@ export function RadiusFilter({ radiusKm, onChange }: RadiusFilterProps) {
   // Committed when the sheet closes, so that dragging the slider sends no requests.
   const [draftRadiusKm, setDraftRadiusKm] = useState(radiusKm);
 
-  const open = () => {
+  const openSheet = () => {
     setDraftRadiusKm(radiusKm);
     setIsOpen(true);
   };
-  const close = () => {
+  const closeSheet = () => {
     onChange(draftRadiusKm);
     setIsOpen(false);
   };
@@ -47,17 +47,17 @@ export function RadiusFilter({ radiusKm, onChange }: RadiusFilterProps) {
         accessibilityLabel={`Distance: ${radiusKm} km`}
         isSelected
         trailingIcon={ChevronDown}
-        onPress={open}
+        onPress={openSheet}
       />
       <Sheet
         isOpen={isOpen}
-        onClose={close}
+        onClose={closeSheet}
         title="Distance"
         footer={
           <FilterSheetFooter
             canReset={draftRadiusKm !== DEFAULT_RADIUS_KM}
             onReset={() => setDraftRadiusKm(DEFAULT_RADIUS_KM)}
-            onDone={close}
+            onDone={closeSheet}
           />
         }
       >

@@ -21,7 +21,7 @@ export function ValueFilter<Value extends string>({
   onChange,
 }: ValueFilterProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
-  const close = () => setIsOpen(false);
+  const closeSheet = () => setIsOpen(false);
   const selectedOptions = options.filter((option) => values.includes(option.value));
 
   return (
@@ -33,13 +33,13 @@ export function ValueFilter<Value extends string>({
       />
       <Sheet
         isOpen={isOpen}
-        onClose={close}
+        onClose={closeSheet}
         title={label}
         footer={
           <FilterSheetFooter
             canReset={values.length > 0}
             onReset={() => onChange([])}
-            onDone={close}
+            onDone={closeSheet}
           />
         }
       >

@@ -10,6 +10,9 @@ import { spacing } from '@/theme/metrics';
 import { formatRating } from './formatting';
 import { UserAvatar } from './UserAvatar';
 
+// At heading size, a longer name would break inside a word.
+const MAX_HEADING_NAME_LENGTH = 24;
+
 interface UserOverviewProps {
   user: Me | UserSummary;
   languages: string[];
@@ -20,12 +23,16 @@ interface UserOverviewProps {
 
 /** The top of a profile. Its two rows take their spacing from the parent's gap. */
 export function UserOverview({ user, languages, offeredCount, details }: UserOverviewProps) {
+  const isLongName = user.display_name.length > MAX_HEADING_NAME_LENGTH;
+
   return (
     <>
       <View style={styles.identity}>
         <UserAvatar user={user} size={72} isPressable={false} />
         <View style={styles.names}>
-          <Text variant="heading">{user.display_name}</Text>
+          <Text variant={isLongName ? 'subheading' : 'heading'} role="heading">
+            {user.display_name}
+          </Text>
           {details ? <Text variant="caption">{details}</Text> : null}
           <Text variant="caption">{`Reads in ${formatList(languages.map(getLanguageName))}`}</Text>
         </View>

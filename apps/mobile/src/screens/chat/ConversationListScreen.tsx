@@ -29,7 +29,7 @@ export function ConversationListScreen() {
   return (
     <ScreenLayout
       title="Chats"
-      eyebrow={unread > 0 ? `${unread} unread` : 'Nothing unread'}
+      eyebrow={unread > 0 ? `${unread} unread` : 'Your messages'}
       toolbar={
         <>
           <ChipGroup

@@ -42,7 +42,7 @@ export function HomeScreen() {
         <Banner
           tone="info"
           message="Your listings are paused, so nobody sees the books you offer."
-          action={{ label: 'Settings', onPress: () => navigation.navigate('Profile') }}
+          action={{ label: 'Settings', onPress: () => navigation.navigate('PrivacySettings') }}
         />
       )}
       <QueryStateView

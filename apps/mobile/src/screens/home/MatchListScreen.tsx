@@ -35,6 +35,7 @@ export function MatchListScreen() {
         header={
           <View style={styles.header}>
             <OfflineBanner message="These matches may have changed." />
+            {matchesQuery.isLoading && <SectionHeader title="Best first" />}
             {totalCount > 0 && (
               <SectionHeader title={`${formatCount(totalCount, 'reader')} · best first`} />
             )}

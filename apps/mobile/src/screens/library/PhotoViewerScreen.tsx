@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { ZoomableImage } from '@/features/photos/ZoomableImage';
@@ -15,6 +15,7 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>) {
 
   return (
     <ThemeProvider scheme="dark">
+      <StatusBar barStyle="light-content" />
       <ScreenLayout variant="modal" title={`Photo ${currentIndex + 1} of ${urls.length}`}>
         <FlatList
           horizontal

@@ -33,8 +33,8 @@ export function ProfileSetupScreen() {
     >
       <ProfilePhotoField control={form.control} />
       <NameField control={form.control} />
-      <LanguagesField control={form.control} />
       <LocationField control={form.control} />
+      <LanguagesField control={form.control} />
     </ScreenLayout>
   );
 }

@@ -36,6 +36,20 @@ test('an action sheet runs the chosen action and closes', async () => {
   expect(screen.queryByText('Emma')).not.toBeOnTheScreen();
 });
 
+test('an open sheet hides the screen behind it from TalkBack', async () => {
+  await renderComponent(<OpenActionSheet />);
+  const findHiddenViews = () =>
+    screen.UNSAFE_queryAllByProps({
+      importantForAccessibility: 'no-hide-descendants',
+      collapsable: false,
+    });
+  expect(findHiddenViews()).not.toEqual([]);
+
+  await pressButton('Close');
+
+  expect(findHiddenViews()).toEqual([]);
+});
+
 test("Android's back button closes the sheet and keeps the screen", async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const backHandlers: (() => unknown)[] = [];

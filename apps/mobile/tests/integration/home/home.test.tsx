@@ -15,6 +15,8 @@ import { renderScreen } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
 import { signInAs } from '@tests/support/session';
 
+import { buildItem, mockLibrary } from '../library/support';
+
 const EMPTY_TEXT = 'Add books you offer or want to see matches';
 
 function renderHome(...matches) {
@@ -30,6 +32,18 @@ describe('Home', () => {
 
     expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
     expect(onNavigate).toHaveBeenCalledWith('Scanner', { purpose: 'add', mode: 'batch' });
+  });
+
+  test('counts the offered and wanted books that have no match yet', async () => {
+    mockLibrary([
+      buildItem('Emma'),
+      buildItem('Dune', { kind: 'wanted' }),
+      buildItem('Walden', { kind: 'read' }),
+    ]);
+
+    await renderHome();
+
+    expect(await screen.findByText(/No match yet for the 2 books you added/)).toBeOnTheScreen();
   });
 
   test.each([

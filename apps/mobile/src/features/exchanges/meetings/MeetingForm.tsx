@@ -12,6 +12,7 @@ import { Field } from '@/components/Field';
 import { FormFooter } from '@/components/FormFooter';
 import { FormTextField } from '@/components/FormTextField';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { useCompactWindow } from '@/components/useCompactWindow';
 import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
 import { PinPickerMap } from '@/features/map/PinPickerMap';
 import { countCharacters } from '@/lib/text';
@@ -38,6 +39,7 @@ const meetingSchema = z.object({
 export function MeetingForm({ exchange }: { exchange: Exchange }) {
   const { meeting } = exchange;
   const { position } = useCurrentUser();
+  const { isShort } = useCompactWindow();
   const meetingMutation = useSetMeeting(exchange.id);
   const form = useForm<z.infer<typeof meetingSchema>>({
     resolver: zodResolver(meetingSchema),
@@ -79,7 +81,7 @@ export function MeetingForm({ exchange }: { exchange: Exchange }) {
         name="pin"
         render={({ field }) => (
           <Field label="Where" hint="Drag the map to place the pin. Only you two see it.">
-            <Card isPadded={false} style={styles.map}>
+            <Card isPadded={false} style={isShort ? styles.shortMap : styles.map}>
               <PinPickerMap position={field.value} onChange={field.onChange} />
             </Card>
           </Field>
@@ -111,4 +113,6 @@ export function MeetingForm({ exchange }: { exchange: Exchange }) {
 
 const styles = StyleSheet.create({
   map: { height: 280 },
+  // Leaves the Place field and its error in view.
+  shortMap: { height: 190 },
 });

@@ -6,6 +6,8 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { LibraryItemKind } from '@/api/generated';
 import { CoverFan } from '@/components/CoverFan';
 import { EmptyState } from '@/components/EmptyState';
+import { useCompactWindow } from '@/components/useCompactWindow';
+import { coverWidths } from '@/theme/metrics';
 
 const EMPTY_TEXTS: Record<LibraryItemKind, { title: string; message: string }> = {
   offered: {
@@ -28,6 +30,7 @@ const EMPTY_TEXTS: Record<LibraryItemKind, { title: string; message: string }> =
 
 export function EmptyLibrary({ kind }: { kind: LibraryItemKind }) {
   const navigation = useNavigation();
+  const { isShort } = useCompactWindow();
   const addAction = {
     label: 'Add a book',
     icon: Plus,
@@ -47,7 +50,7 @@ export function EmptyLibrary({ kind }: { kind: LibraryItemKind }) {
   return (
     <EmptyState
       {...EMPTY_TEXTS[kind]}
-      illustration={<CoverFan />}
+      illustration={<CoverFan width={isShort ? coverWidths.result : undefined} />}
       action={kind === 'offered' ? scanAction : addAction}
       secondaryAction={kind === 'offered' ? addAction : importAction}
     />

@@ -49,7 +49,7 @@ export const LibraryRow = memo(function LibraryRow({ item, onEdit, onOpenMenu }:
   const content = (
     <BookRow
       book={item.book}
-      trailing={
+      annotation={
         wantCountText && (
           <Text variant="caption" color="accentText">
             {wantCountText}
