@@ -1,7 +1,10 @@
 import os
 from datetime import timedelta
+from typing import Any
 
-from celery import Celery
+from celery import Celery, Task
+from celery.signals import task_postrun
+from django.db import close_old_connections
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
@@ -21,3 +24,11 @@ app.conf.beat_schedule = {
     task_name: {"task": task_name, "schedule": interval}
     for task_name, interval in TASK_INTERVALS.items()
 }
+
+
+@task_postrun.connect
+def release_connection(task: "Task[Any, Any]", **kwargs: Any) -> None:
+    """Return the connection to the pool, which checks its health before the next task."""
+    # An eager task runs on its caller's connection.
+    if not task.request.is_eager:
+        close_old_connections()

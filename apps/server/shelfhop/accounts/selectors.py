@@ -5,9 +5,11 @@ from django.db.models import QuerySet
 from shelfhop.accounts.models import Block, User
 from shelfhop.cities.geometry import compute_distance_km
 
-# The columns that UserSummarySerializer reads.
+# The columns that UserIdentitySerializer and UserSummarySerializer read.
+USER_IDENTITY_FIELDS = ("display_name", "photo_key")
 USER_SUMMARY_FIELDS = (
-    *("display_name", "photo_key", "rating_avg", "rating_count", "exchanges_done"),
+    *USER_IDENTITY_FIELDS,
+    *("rating_avg", "rating_count", "exchanges_done"),
     *("city_id", "cell_lat", "cell_lng", "is_location_manual", "deleted_at"),
 )
 

@@ -5,6 +5,8 @@ from django.db.models import F, OuterRef, QuerySet, Subquery
 from django.shortcuts import get_object_or_404
 
 from shelfhop.accounts.models import User
+from shelfhop.accounts.selectors import USER_IDENTITY_FIELDS
+from shelfhop.catalog.selectors import BOOK_FIELDS
 from shelfhop.communities.errors import AdminRequiredError, MembershipRequiredError
 from shelfhop.communities.models import BoardPost, Community, Membership
 from shelfhop.core.expressions import build_count_subquery
@@ -13,6 +15,11 @@ from shelfhop.library.selectors import LISTING_ROWS
 from shelfhop.search.text import SearchText
 
 MEMBER_PREVIEW_SIZE = 3
+BOARD_POST_ROWS = BoardPost.objects.select_related("author", "book").only(
+    *("kind", "text", "is_hidden", "created_at"),
+    *(f"author__{name}" for name in USER_IDENTITY_FIELDS),
+    *(f"book__{name}" for name in BOOK_FIELDS),
+)
 
 
 class CommunityScope(models.TextChoices):
@@ -97,10 +104,10 @@ def list_preview_members(*, user: User, community: Community) -> list[User]:
 
 def list_board_posts(*, user: User, community_id: UUID, kind: str | None) -> QuerySet[BoardPost]:
     community = get_joined_community(user=user, community_id=community_id)
-    posts = BoardPost.objects.visible_to(user).filter(community=community)
+    posts = BOARD_POST_ROWS.visible_to(user).filter(community=community)
     if kind:
         posts = posts.filter(kind=kind)
-    return posts.select_related("author", "book").order_by("-created_at", "-id")
+    return posts.order_by("-created_at", "-id")
 
 
 def list_community_listings(*, user: User, community_id: UUID, text: str) -> QuerySet[LibraryItem]:

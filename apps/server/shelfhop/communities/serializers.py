@@ -17,6 +17,7 @@ from shelfhop.communities.models import (
 )
 from shelfhop.communities.selectors import CommunityScope, list_preview_members
 from shelfhop.core.fields import EnumField
+from shelfhop.core.serialization import RowSerializer
 
 MAX_SEARCH_TEXT_LENGTH = 100
 LENGTH_MESSAGES = {
@@ -99,7 +100,7 @@ class AdminInputSerializer(serializers.Serializer[Any]):
     user_id = serializers.UUIDField()
 
 
-class PostSerializer(serializers.Serializer[Any]):
+class PostSerializer(RowSerializer[Any]):
     id = serializers.UUIDField()
     author = UserIdentitySerializer()
     text = serializers.CharField()

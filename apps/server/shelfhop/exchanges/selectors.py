@@ -13,29 +13,27 @@ IS_WAITING = Q(state=Exchange.State.PROPOSED) & (
     Q(give_item__status=LibraryItem.Status.RESERVED)
     | Q(return_item__status=LibraryItem.Status.RESERVED)
 )
-
-
-def select_details(exchanges: QuerySet[Exchange]) -> QuerySet[Exchange]:
-    """Add what `ExchangeSerializer` reads."""
+# What ExchangeSerializer reads.
+EXCHANGE_DETAILS = Exchange.objects.select_related("give_book", "return_book").annotate(
     # The condition is null for a gift, which has no return item.
-    is_waiting = Coalesce(ExpressionWrapper(IS_WAITING, BooleanField()), False)
-    return exchanges.select_related("give_book", "return_book").annotate(is_waiting=is_waiting)
+    is_waiting=Coalesce(ExpressionWrapper(IS_WAITING, BooleanField()), False)
+)
 
 
 def get_exchange(*, user: User, exchange_id: UUID) -> Exchange:
-    return select_details(Exchange.objects.visible_to(user)).get(id=exchange_id)
+    return EXCHANGE_DETAILS.visible_to(user).get(id=exchange_id)
 
 
 def list_exchanges(*, user: User, conversation_id: UUID) -> QuerySet[Exchange]:
     conversation = Conversation.objects.visible_to(user).get(id=conversation_id)
-    return select_details(conversation.exchanges.order_by("-created_at", "-id"))
+    return EXCHANGE_DETAILS.filter(conversation=conversation).order_by("-created_at", "-id")
 
 
 def get_active_exchanges(*, user: User, conversation_ids: list[UUID]) -> dict[UUID, Exchange]:
     """Map a conversation to its latest open exchange, or else to the latest one to rate."""
-    exchanges = Exchange.objects.filter_active(user).filter(conversation_id__in=conversation_ids)
+    exchanges = EXCHANGE_DETAILS.filter_active(user).filter(conversation__any=conversation_ids)
     by_rising_priority = sorted(
-        select_details(exchanges),
+        exchanges,
         key=lambda exchange: (exchange.state in OPEN_STATES, exchange.updated_at),
     )
     return {exchange.conversation_id: exchange for exchange in by_rising_priority}

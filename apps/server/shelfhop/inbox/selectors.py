@@ -4,9 +4,16 @@ from uuid import UUID
 from django.db.models import QuerySet, TextChoices
 
 from shelfhop.accounts.models import Block, User
+from shelfhop.accounts.selectors import USER_SUMMARY_FIELDS
 from shelfhop.chat.models import Participant
 from shelfhop.exchanges.models import Exchange
 from shelfhop.exchanges.selectors import get_active_exchanges
+
+PARTICIPANT_ROWS = Participant.objects.select_related("peer", "last_message").only(
+    *("conversation", "last_message", "last_message_at", "unread_count"),
+    *("last_read_sequence", "peer_last_read_sequence", "peer__is_active"),
+    *(f"peer__{name}" for name in USER_SUMMARY_FIELDS),
+)
 
 
 class ConversationFilter(TextChoices):
@@ -31,7 +38,7 @@ class ConversationRow:
 
 
 def select_participants(user: User) -> QuerySet[Participant]:
-    return Participant.objects.visible_to(user).select_related("peer", "last_message")
+    return PARTICIPANT_ROWS.visible_to(user)
 
 
 def list_participants(*, user: User, conversation_filter: str) -> QuerySet[Participant]:

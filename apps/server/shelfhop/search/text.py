@@ -91,7 +91,7 @@ class SearchText:
 
     def is_spelled_as_in_catalog(self) -> bool:
         """A search for "dune" that finds no listing must not offer "June" instead."""
-        return BOOK_IDS.filter(words__contains=self.tokens).exists()
+        return BOOK_IDS.filter(Q(words__contains=self.tokens)).exists()
 
 
 def build_prefix_filter(token: str) -> Q:
