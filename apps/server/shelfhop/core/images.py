@@ -9,7 +9,7 @@ import pillow_heif
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 from django.db import transaction
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 from rest_framework import serializers
 
 MAX_UPLOAD_BYTES = 15 * 1024 * 1024
@@ -17,6 +17,15 @@ MAX_PIXEL_COUNT = 50_000_000
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "HEIF"]
 MAX_IMAGE_SIZE = (1600, 1600)
 MAX_THUMBNAIL_SIZE = (400, 400)
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 TOO_MANY_BYTES_MESSAGE = "This photo is larger than 15 MB."
 TOO_MANY_PIXELS_MESSAGE = "This photo is larger than 50 megapixels."
@@ -36,15 +45,22 @@ def decode_image(file: IO[bytes]) -> Image.Image:
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
         source.thumbnail(MAX_IMAGE_SIZE)
-        upright = ImageOps.exif_transpose(source).convert("RGBA")
+        upright = rotate_upright(source).convert("RGBA")
     except Image.DecompressionBombError as error:
         raise InvalidImageError(TOO_MANY_PIXELS_MESSAGE) from error
-    except (OSError, ValueError, SyntaxError, EOFError) as error:
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError, IndexError) as error:
         raise InvalidImageError(UNREADABLE_MESSAGE) from error
 
     image = Image.new("RGB", upright.size, "white")
     image.paste(upright, mask=upright)
     return image
+
+
+def rotate_upright(image: Image.Image) -> Image.Image:
+    # ImageOps.exif_transpose also rewrites the other tags, and raises when one is damaged.
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    transposition = TRANSPOSITIONS_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
 
 
 class UploadedImageField(serializers.FileField):
