@@ -6,6 +6,7 @@ from shelfhop.accounts.models import User
 from shelfhop.accounts.signals import user_blocked, user_deleted, user_suspended
 from shelfhop.chat.cards import CancellationReason
 from shelfhop.exchanges.models import Exchange
+from shelfhop.exchanges.services.locks import lock_exchanges
 from shelfhop.exchanges.services.ratings import erase_user_ratings
 from shelfhop.exchanges.services.schedule import erase_pins
 from shelfhop.exchanges.services.transitions import cancel_open_exchanges
@@ -40,6 +41,8 @@ def handle_user_suspended(user: User, **kwargs: Any) -> None:
 @receiver(user_deleted)
 def handle_user_deleted(user: User, **kwargs: Any) -> None:
     exchanges = Exchange.objects.visible_to(user)
+    # Closed ones too: two users who rated each other would lock their ratings in opposite orders.
+    lock_exchanges(exchanges)
     cancel_open_exchanges(exchanges, reason=CancellationReason.USER_DELETED, actors=[user])
     erase_pins(exchanges)
     erase_user_ratings(user)

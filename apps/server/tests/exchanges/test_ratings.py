@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from django.db.models import F
@@ -9,6 +10,7 @@ from tests.accounts.factories import BlockFactory
 from tests.exchanges.driver import ExchangeDriver
 from tests.exchanges.factories import RatingFactory
 from tests.support.clients import get_result_ids
+from tests.support.concurrency import run_concurrently
 
 
 @pytest.fixture
@@ -104,3 +106,15 @@ def test_list_leaves_out_suspended_raters(api_client, other_user):
     RatingFactory(ratee=other_user, rater__is_active=False)
 
     assert api_client.get(f"/users/{other_user.id}/ratings").json()["results"] == []
+
+
+def test_users_who_rated_each_other_can_be_deleted_at_once(transactional_db):
+    driver = ExchangeDriver("completed")
+    for role in driver.clients:
+        driver.post_rating(role)
+
+    responses = run_concurrently(
+        *(partial(client.delete, "/me") for client in driver.clients.values())
+    )
+
+    assert [response.status_code for response in responses] == [204, 204]

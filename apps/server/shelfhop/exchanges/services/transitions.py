@@ -11,9 +11,9 @@ from shelfhop.chat.models import Message
 from shelfhop.chat.services import create_card
 from shelfhop.core.socket_events import publish_event
 from shelfhop.exchanges.events import EXCHANGE_UPDATE
-from shelfhop.exchanges.models import OPEN_STATES, Exchange, Reminder
+from shelfhop.exchanges.models import IS_OPEN, OPEN_STATES, Exchange, Reminder
 from shelfhop.exchanges.notifications import notify_transition
-from shelfhop.exchanges.services.locks import lock_open_exchanges
+from shelfhop.exchanges.services.locks import lock_exchanges
 from shelfhop.exchanges.services.reservations import release_items
 
 PROPOSAL_LIFETIME = timedelta(days=14)
@@ -68,7 +68,7 @@ def cancel_open_exchanges(
     exchanges: QuerySet[Exchange], *, reason: CancellationReason, actors: list[User]
 ) -> None:
     """Each exchange has one of `actors` as a party, and the caller holds their locks."""
-    for exchange in lock_open_exchanges(exchanges):
+    for exchange in lock_exchanges(exchanges.filter(IS_OPEN)):
         actor = next(actor for actor in actors if actor.id in exchange.user_ids)
         apply_cancellation(exchange=exchange, reason=reason, actor=actor)
 
