@@ -3,6 +3,7 @@
 import math
 import time
 from functools import cache
+from typing import Any
 
 import structlog
 from django.conf import settings
@@ -20,9 +21,8 @@ logger = structlog.get_logger(__name__)
 
 @cache
 def get_rate_limiter() -> MovingWindowRateLimiter:
-    storage = RedisStorage(
-        settings.REDIS_URL, key_prefix=build_redis_key("limits"), **settings.REDIS_TIMEOUTS
-    )
+    timeouts: dict[str, Any] = settings.REDIS_TIMEOUTS
+    storage = RedisStorage(settings.REDIS_URL, key_prefix=build_redis_key("limits"), **timeouts)
     return MovingWindowRateLimiter(storage)
 
 
