@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { fillField, pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
+import { configureDevice } from '../e2e/support/navigation';
 import { TEST_PASSWORD } from '../e2e/support/users';
 import { captureSheet, captureState } from './support/capture';
-import { configureDevice } from '../e2e/support/navigation';
 
 test('sign-in and password reset', async ({ openApp }) => {
   const page = await openApp(null);

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { openConversation, sendMessage } from '../e2e/support/chat';
 import { pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
-import { callApi } from '../e2e/support/users';
+import { configureDevice, openScreen } from '../e2e/support/navigation';
 import { captureSheet, captureState, dismissSheet } from './support/capture';
 import {
   createUserInEmptyCity,
@@ -12,7 +12,6 @@ import {
   findOwnItem,
   getSeedUser,
 } from './support/data';
-import { configureDevice, openScreen } from '../e2e/support/navigation';
 
 const PEER_NAMES_BY_STATE = {
   proposed: 'Tom Berg',
@@ -87,7 +86,9 @@ test('a first message, and a block', async ({ openApp }) => {
   await captureState(page, 'notification-prompt');
   await dismissSheet(page);
 
-  await callApi(user, 'PUT', `/blocks/${peer.id}`);
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Block Rui');
+  await pressButton(page, 'Block');
   await expect(page.getByRole('button', { name: 'Unblock' })).toBeVisible();
   await captureState(page, 'blocked');
 });

@@ -1,9 +1,9 @@
 import { pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
+import { openScreen, selectTab } from '../e2e/support/navigation';
 import { callApi, createUser } from '../e2e/support/users';
 import { captureSheet, captureState } from './support/capture';
 import { findCommunity, findOwnItem, getSeedUser } from './support/data';
-import { openScreen, selectTab } from '../e2e/support/navigation';
 
 test('a member and a visitor', async ({ openApp }) => {
   const page = await openApp(await getSeedUser());

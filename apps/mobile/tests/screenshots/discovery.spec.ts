@@ -1,8 +1,8 @@
 import { pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
+import { openScreen, selectTab } from '../e2e/support/navigation';
 import { captureSheet, captureState } from './support/capture';
 import { findListing, findOwnItem, getSeedUser } from './support/data';
-import { openScreen, selectTab } from '../e2e/support/navigation';
 
 test('home and matches', async ({ openApp }) => {
   const page = await openApp(await getSeedUser());

@@ -1,9 +1,9 @@
 import { test } from '../e2e/support/fixtures';
 import { createItem } from '../e2e/support/library';
+import { openScreen, selectTab } from '../e2e/support/navigation';
 import { callApi } from '../e2e/support/users';
 import { captureState } from './support/capture';
 import { createUserInEmptyCity, LISBON_ID } from './support/data';
-import { openScreen, selectTab } from '../e2e/support/navigation';
 
 const SCREENS_BY_NAME = {
   home: 'Home',

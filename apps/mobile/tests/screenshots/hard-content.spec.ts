@@ -1,9 +1,9 @@
 import { openConversation, sendMessage } from '../e2e/support/chat';
 import { expect, test } from '../e2e/support/fixtures';
 import { createItem } from '../e2e/support/library';
+import { openScreen, selectTab } from '../e2e/support/navigation';
 import { callApi, createUser } from '../e2e/support/users';
 import { captureState } from './support/capture';
-import { openScreen, selectTab } from '../e2e/support/navigation';
 
 const BUENOS_AIRES = { city_id: 3435910, position: null };
 const LONG_TITLE =

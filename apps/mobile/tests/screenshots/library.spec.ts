@@ -1,9 +1,9 @@
 import { chooseFiles, fillField, pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
 import { createItem } from '../e2e/support/library';
+import { configureDevice, openScreen, selectTab } from '../e2e/support/navigation';
 import { captureSheet, captureState, dismissSheet } from './support/capture';
 import { createUserInEmptyCity, findOwnItem, getSeedUser } from './support/data';
-import { configureDevice, openScreen, selectTab } from '../e2e/support/navigation';
 
 const GATSBY_ISBN = '9780743273565';
 const JANE_EYRE_ISBN = '9780141441146';

@@ -1,9 +1,9 @@
 import { SERVER_URL } from '../e2e/support/addresses';
 import { expect, test } from '../e2e/support/fixtures';
 import { waitForContent } from '../e2e/support/layout';
+import { openScreen } from '../e2e/support/navigation';
 import { captureState } from './support/capture';
 import { findCommunity, findConversation, findListing, getSeedUser } from './support/data';
-import { openScreen } from '../e2e/support/navigation';
 
 // Everything but the session's own requests, so that the app still starts.
 const DATA_REQUESTS = new RegExp(`^${SERVER_URL}/api/v1/(?!me$|auth/|health)`);

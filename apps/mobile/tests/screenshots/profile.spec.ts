@@ -1,9 +1,9 @@
 import { pressButton } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
+import { configureDevice, openScreen } from '../e2e/support/navigation';
 import { callApi } from '../e2e/support/users';
 import { captureState } from './support/capture';
 import { createUserInEmptyCity, getSeedUser } from './support/data';
-import { configureDevice, openScreen } from '../e2e/support/navigation';
 
 const SCREENS_BY_NAME = {
   profile: 'Profile',

@@ -17,6 +17,7 @@ import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 import { formatMemberCount, formatType, JOIN_POLICY_LABELS } from './labels';
 import { MembershipButton } from './MembershipButton';
 
+const MAX_TITLE_LENGTH = 30;
 const COLLAPSED_LINE_COUNT = 3;
 // About what the collapsed lines hold on a narrow phone.
 const COLLAPSED_CHARACTER_COUNT = 120;
@@ -60,7 +61,9 @@ export function CommunityHeader({ community }: { community: CommunityDetail }) {
             isInOtherCity && community.city.name,
           ])}
         </Text>
-        <Text variant="title">{community.name}</Text>
+        <Text variant={community.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
+          {community.name}
+        </Text>
         {community.description ? <Description text={community.description} /> : null}
       </View>
       <View style={styles.membership}>

@@ -79,7 +79,7 @@ export function RatingForm({ exchange }: { exchange: Exchange }) {
         <Text variant="label" color="successText">
           {getExchangeNoun(exchange)} completed
         </Text>
-        <Text variant="title" align="center">
+        <Text variant="title" align="center" style={styles.question}>
           {peer ? `How did it go\nwith ${getPeerName(peer)}?` : 'How did it go?'}
         </Text>
       </View>
@@ -110,4 +110,5 @@ export function RatingForm({ exchange }: { exchange: Exchange }) {
 
 const styles = StyleSheet.create({
   section: { alignItems: 'center', gap: spacing.sm },
+  question: { maxWidth: '100%' },
 });
