@@ -104,6 +104,12 @@ def store_image(image: Image.Image, *, directory: str) -> str:
     return key
 
 
+def copy_image(key: str, *, directory: str) -> str:
+    """Store a copy of the image of `key`, and return the copy's key."""
+    with default_storage.open(get_image_path(key)) as file:
+        return store_image(decode_image(file), directory=directory)
+
+
 def delete_images(keys: Iterable[str]) -> None:
     """Delete the files of `keys` after the commit. Empty keys are skipped."""
     stored_keys = [key for key in keys if key]

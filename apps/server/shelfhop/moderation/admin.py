@@ -5,9 +5,11 @@ from typing import Any, cast
 from django.contrib import admin, messages
 from django.db.models import Count, OuterRef, QuerySet, Subquery
 from django.http import HttpRequest
+from django.utils.html import format_html_join
 from django.utils.text import Truncator
 
 from shelfhop.accounts.models import User
+from shelfhop.core.images import get_image_url, get_thumbnail_url
 from shelfhop.moderation.models import Report
 from shelfhop.moderation.services import review_report
 
@@ -19,6 +21,7 @@ class ReportAdmin(admin.ModelAdmin[Report]):
         "status",
         "target_type",
         "get_excerpt",
+        "render_photos",
         "author",
         "reason",
         "details",
@@ -29,7 +32,7 @@ class ReportAdmin(admin.ModelAdmin[Report]):
     list_select_related = ("author", "reporter")
     search_fields = ("content", "author__display_name", "reporter__display_name")
     ordering = ("status", "created_at")  # "open" sorts first, so the oldest open report leads.
-    readonly_fields = tuple(field.name for field in Report._meta.fields)
+    readonly_fields = (*(field.name for field in Report._meta.fields), "render_photos")
     actions = ("restore_content", "remove_content", "suspend_author")
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Report]:
@@ -50,6 +53,13 @@ class ReportAdmin(admin.ModelAdmin[Report]):
     @admin.display(description="Content")
     def get_excerpt(self, report: Report) -> str:
         return Truncator(report.content).chars(160)
+
+    @admin.display(description="Photos")
+    def render_photos(self, report: Report) -> str:
+        urls = [(get_image_url(key), get_thumbnail_url(key)) for key in report.photo_keys]
+        return format_html_join(
+            " ", '<a href="{}"><img src="{}" height="64" alt="Photo"></a>', urls
+        )
 
     @admin.display(description="Open reports")
     def get_report_count(self, report: Any) -> int:

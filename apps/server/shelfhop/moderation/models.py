@@ -1,3 +1,4 @@
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
 
@@ -33,6 +34,9 @@ class Report(UUIDModel):
     target_id = models.UUIDField()
     author = models.ForeignKey(User, models.CASCADE, related_name="+")
     content = models.TextField(blank=True, help_text="A copy of the target, made when reported.")
+    photo_keys = ArrayField(
+        models.CharField(max_length=64), default=list, help_text="Copies, kept until the review."
+    )
     reason = models.CharField(max_length=13, choices=Reason)
     details = models.CharField(max_length=500, blank=True)
     status = models.CharField(max_length=9, choices=Status, default=Status.OPEN)

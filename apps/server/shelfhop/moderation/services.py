@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import UUID
 
 from django.db import transaction
@@ -8,6 +9,7 @@ from shelfhop.accounts.locks import lock_users
 from shelfhop.accounts.models import User
 from shelfhop.accounts.services.lifecycle import set_suspension
 from shelfhop.core.errors import InvalidInputError
+from shelfhop.core.images import copy_image, delete_images
 from shelfhop.moderation.models import Report
 from shelfhop.moderation.targets import copy_target, remove_target, set_post_hidden
 
@@ -25,19 +27,26 @@ def create_report(
     *, user: User, target_type: str, target_id: UUID, reason: str, details: str = ""
 ) -> None:
     """A second report of one target by the same user changes nothing."""
-    target = copy_target(reporter=user, target_type=target_type, target_id=target_id)
-    if target.author_id == user.id:
+    read_target = partial(copy_target, reporter=user, target_type=target_type, target_id=target_id)
+    author_id = read_target().author_id
+    if author_id == user.id:
         raise InvalidInputError({"target_id": ["You can't report your own content."]})
 
     # The author's lock serializes simultaneous reports, so that the third one counts all three.
-    lock_users([user.id, target.author_id])
+    # It also keeps the target's photos from being deleted while they are copied.
+    lock_users([user.id, author_id])
+    target = read_target()
     report, _ = Report.objects.get_or_create(
         reporter=user,
         target_type=target_type,
         target_id=target_id,
         defaults={
-            "author_id": target.author_id,
+            "author_id": author_id,
             "content": target.content,
+            # A callable, which runs only when the report is new.
+            "photo_keys": lambda: [
+                copy_image(key, directory="reports") for key in target.photo_keys
+            ],
             "reason": reason,
             "details": details,
         },
@@ -59,8 +68,9 @@ def review_report(*, report: Report, reviewer: User, status: Report.Status) -> N
         set_suspension(user_id=author.id, is_suspended=True)
 
     open_reports = list_open_reports(target_id=report.target_id, target_type=report.target_type)
+    delete_images(key for open_report in open_reports for key in open_report.photo_keys)
     (open_reports | Report.objects.filter(id=report.id)).update(
-        status=status, reviewed_by=reviewer, reviewed_at=timezone.now()
+        status=status, photo_keys=[], reviewed_by=reviewer, reviewed_at=timezone.now()
     )
     delete_reviewed_reports(user_ids=list_deleted_participant_ids(report))
 

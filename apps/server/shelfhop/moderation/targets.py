@@ -1,6 +1,6 @@
 """How each type of reported object is read, hidden and removed."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
 from shelfhop.accounts.models import User
@@ -9,7 +9,6 @@ from shelfhop.chat.models import Message
 from shelfhop.chat.services import remove_message
 from shelfhop.communities.models import BoardPost, Community
 from shelfhop.communities.services.communities import delete_community
-from shelfhop.core.images import get_image_url
 from shelfhop.library.models import LibraryItem
 from shelfhop.library.services import mark_item_gone
 from shelfhop.moderation.models import Report
@@ -28,6 +27,7 @@ POST_MODELS: dict[str, type[BoardPost] | type[ThreadPost]] = {
 class TargetCopy:
     author_id: UUID
     content: str
+    photo_keys: list[str] = field(default_factory=list)
 
 
 def copy_target(*, reporter: User, target_type: str, target_id: UUID) -> TargetCopy:
@@ -36,13 +36,14 @@ def copy_target(*, reporter: User, target_type: str, target_id: UUID) -> TargetC
         case TargetType.USER:
             # Blocks do not apply: a user can report someone after a block in either direction.
             user = User.objects.get(id=target_id, deleted_at=None)
-            return TargetCopy(user.id, join_lines(user.display_name, get_image_url(user.photo_key)))
+            return TargetCopy(
+                user.id, user.display_name, [user.photo_key] if user.photo_key else []
+            )
         case TargetType.LISTING:
             items = LibraryItem.objects.visible_to(reporter).filter(kind=LibraryItem.Kind.OFFERED)
             item = items.get(id=target_id)
-            photo_urls = [get_image_url(key) for key in item.photo_keys]
-            content = join_lines(item.book.title, *item.book.authors, item.note, *photo_urls)
-            return TargetCopy(item.owner_id, content)
+            content = join_lines(item.book.title, *item.book.authors, item.note)
+            return TargetCopy(item.owner_id, content, item.photo_keys)
         case TargetType.MESSAGE:
             messages = Message.objects.visible_to(reporter).filter(type=Message.Type.TEXT)
             return TargetCopy(*messages.values_list("sender_id", "body").get(id=target_id))
@@ -54,7 +55,7 @@ def copy_target(*, reporter: User, target_type: str, target_id: UUID) -> TargetC
             return TargetCopy(post.author_id, post.text)
 
 
-def join_lines(*lines: str | None) -> str:
+def join_lines(*lines: str) -> str:
     return "\n".join(filter(None, lines))
 
 

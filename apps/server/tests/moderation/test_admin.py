@@ -9,6 +9,7 @@ from tests.chat.factories import ConversationFactory, MessageFactory
 from tests.communities.factories import CommunityFactory
 from tests.library.factories import OfferedItemFactory
 from tests.moderation.reporting import is_post_visible, post_report, report_as_new_users
+from tests.support.scenario import build_photo_body
 
 QUEUE_PATH = "/admin/moderation/report/"
 
@@ -37,6 +38,29 @@ def test_queue_shows_the_reported_content_as_text(staff_client, post):
     page = staff_client.get(QUEUE_PATH, {"status__exact": "open"}).text
 
     assert "&lt;script&gt;Buy now&lt;/script&gt;" in page
+
+
+@pytest.fixture
+def reported_photo(api_client, other_client, other_user):
+    """A report of a profile photo that its owner has since deleted."""
+    other_client.put("/me/photo", build_photo_body(), format="multipart")
+    post_report(api_client, "user", other_user.id)
+    other_client.delete("/me/photo")
+
+
+def test_queue_shows_a_photo_that_its_author_deleted(staff_client, reported_photo, media_root):
+    [thumbnail_path] = media_root.rglob("*-thumbnail.jpg")
+
+    assert thumbnail_path.name in staff_client.get(QUEUE_PATH).text
+
+
+def test_review_deletes_the_copied_photos(
+    review, reported_photo, media_root, django_capture_on_commit_callbacks
+):
+    with django_capture_on_commit_callbacks(execute=True):
+        review("restore_content")
+
+    assert list(media_root.rglob("*.jpg")) == []
 
 
 def test_queue_refuses_a_user_who_is_not_staff(client, user):
