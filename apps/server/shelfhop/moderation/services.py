@@ -36,21 +36,21 @@ def create_report(
     # It also keeps the target's photos from being deleted while they are copied.
     lock_users([user.id, author_id])
     target = read_target()
-    report, _ = Report.objects.get_or_create(
+    report, is_created = Report.objects.get_or_create(
         reporter=user,
         target_type=target_type,
         target_id=target_id,
         defaults={
             "author_id": author_id,
             "content": target.content,
-            # A callable, which runs only when the report is new.
-            "photo_keys": lambda: [
-                copy_image(key, directory="reports") for key in target.photo_keys
-            ],
             "reason": reason,
             "details": details,
         },
     )
+    if is_created:
+        report.photo_keys = [copy_image(key, directory="reports") for key in target.photo_keys]
+        report.save(update_fields=["photo_keys"])
+
     open_reports = list_open_reports(target_id=target_id, target_type=target_type)
     if open_reports.count() >= HIDING_REPORT_COUNT:
         set_post_hidden(report, is_hidden=True)

@@ -18,7 +18,6 @@ from tests.search.requests import get_search_page, get_titles
         ({"genre": ["romance"], "condition": ["new", "good"]}, {"English"}),
         ({"text": "austen", "language": ["es"], "condition": ["worn"]}, set()),
     ],
-    ids=str,
 )
 def test_filters_select_exact_values(api_client, parameters, expected_titles):
     create_listing("English", book__genres=["classics", "romance"], condition="new", mode="give")
