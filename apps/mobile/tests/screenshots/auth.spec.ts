@@ -5,6 +5,7 @@ import { expect, test } from '../e2e/support/fixtures';
 import { configureDevice } from '../e2e/support/navigation';
 import { TEST_PASSWORD } from '../e2e/support/users';
 import { captureSheet, captureState } from './support/capture';
+import { getSeedUser } from './support/data';
 
 test('sign-in and password reset', async ({ openApp }) => {
   const page = await openApp(null);
@@ -23,6 +24,14 @@ test('sign-in and password reset', async ({ openApp }) => {
   await pressButton(page, 'Send code');
   await expect(page.getByText('Check your email')).toBeVisible();
   await captureState(page, 'password-reset');
+});
+
+test('an expired session', async ({ openApp }) => {
+  const user = await getSeedUser();
+  const credentials = { userId: user.id, access: 'expired', refresh: 'expired' };
+  const page = await openApp({ ...user, credentials });
+  await expect(page.getByText('You were signed out.')).toBeVisible();
+  await captureState(page, 'welcome-session-expired');
 });
 
 test('phone sign-in', async ({ openApp }) => {

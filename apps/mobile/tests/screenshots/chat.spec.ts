@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { openConversation, sendMessage } from '../e2e/support/chat';
-import { pressButton } from '../e2e/support/controls';
+import { getButton, pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
 import { configureDevice, openScreen } from '../e2e/support/navigation';
+import { callApi } from '../e2e/support/users';
 import { captureSheet, captureState, dismissSheet } from './support/capture';
 import {
   createUserInEmptyCity,
@@ -74,6 +75,22 @@ test('a message sent offline', async ({ openApp }) => {
   await sendMessage(page, 'Yes, every last whale.');
   await expect(page.getByText('pending')).toBeVisible();
   await captureState(page, 'pending');
+});
+
+test('a refused message', async ({ openApp }) => {
+  const [user, peer] = [await createUserInEmptyCity(), await createUserInEmptyCity('Rui Costa')];
+  const page = await openApp(user);
+  await openScreen(page, 'Chat', { conversationId: await openConversation(user, peer) });
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+  await page.context().setOffline(true);
+  await sendMessage(page, 'Is Blindness still available?');
+  await expect(page.getByText('pending')).toBeVisible();
+
+  await callApi(peer, 'PUT', `/blocks/${user.id}`);
+  await page.context().setOffline(false);
+  await expect(getButton(page, 'Discard')).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureState(page, 'failed');
 });
 
 test('a first message, and a block', async ({ openApp }) => {

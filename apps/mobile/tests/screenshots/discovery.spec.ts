@@ -1,8 +1,16 @@
 import { pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
+import { createItem } from '../e2e/support/library';
 import { openScreen, selectTab } from '../e2e/support/navigation';
+import { callApi } from '../e2e/support/users';
 import { captureSheet, captureState } from './support/capture';
-import { findListing, findOwnItem, getSeedUser } from './support/data';
+import {
+  createUserInEmptyCity,
+  findListing,
+  findOwnItem,
+  getSeedUser,
+  uploadItemPhoto,
+} from './support/data';
 
 test('home and matches', async ({ openApp }) => {
   const page = await openApp(await getSeedUser());
@@ -68,4 +76,33 @@ test('listings and user profiles', async ({ openApp }) => {
   await selectTab(page, /^Ratings/);
   await captureState(page, 'user-ratings');
   await captureSheet(page, 'block-confirmation', 'More options', /^Block/);
+});
+
+test('a listing with photos', async ({ openApp }) => {
+  const [user, owner] = [await createUserInEmptyCity(), await createUserInEmptyCity('Rui Costa')];
+  const item = await createItem(owner, {
+    title: 'The Book of Disquiet',
+    author: 'Fernando Pessoa',
+    note: 'A crease on the spine, and no marks inside.',
+  });
+  const guestPage = await openApp(null);
+  await expect(guestPage.getByRole('button', { name: 'Create account' })).toBeVisible();
+  // Portrait, landscape and square crops of the Welcome screen's covers serve as the photos.
+  for (const [width, height] of [
+    [240, 360],
+    [360, 240],
+    [200, 200],
+  ]) {
+    const image = await guestPage.screenshot({ clip: { x: 0, y: 0, width, height } });
+    await uploadItemPhoto(owner, item.id, image);
+  }
+  await guestPage.close();
+
+  const page = await openApp(user);
+  await openScreen(page, 'ListingDetail', { itemId: item.id });
+  await expect(page.getByRole('button', { name: 'View photo 3' })).toBeVisible();
+  await captureState(page, 'listing-photos');
+
+  // empty.spec.ts requires a city with no listings.
+  await callApi(owner, 'DELETE', `/library-items/${item.id}`);
 });

@@ -109,7 +109,18 @@ test('import', async ({ openApp }) => {
   await chooseFiles(page, 'Choose a file', { name: 'books.csv', mimeType: 'text/csv', buffer });
   await expect(page.getByText('Where each shelf goes')).toBeVisible();
   await captureState(page, 'import-choices');
+
+  let isProgressMocked = true;
+  await page.route('**/api/v1/imports/**', async (route) => {
+    const response = await route.fetch();
+    const overrides = isProgressMocked && { state: 'running', progress: 0.6, result: null };
+    await route.fulfill({ response, json: { ...(await response.json()), ...overrides } });
+  });
   await pressButton(page, 'Import 3 books');
+  await expect(page.getByRole('progressbar', { name: 'Import progress' })).toBeVisible();
+  await captureState(page, 'import-progress');
+
+  isProgressMocked = false;
   await expect(page.getByRole('heading', { name: '2 books added' })).toBeVisible();
   await captureState(page, 'import-result');
 });

@@ -1,4 +1,5 @@
 import { SERVER_URL } from '../e2e/support/addresses';
+import { getButton, pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
 import { waitForContent } from '../e2e/support/layout';
 import { openScreen } from '../e2e/support/navigation';
@@ -7,6 +8,7 @@ import { findCommunity, findConversation, findListing, getSeedUser } from './sup
 
 // Everything but the session's own requests, so that the app still starts.
 const DATA_REQUESTS = new RegExp(`^${SERVER_URL}/api/v1/(?!me$|auth/|health)`);
+const ME_URL = `${SERVER_URL}/api/v1/me`;
 
 async function listDataScreens(): Promise<[name: string, screen: string, params?: object][]> {
   const listing = await findListing('The Great Gatsby');
@@ -36,7 +38,7 @@ test('loading', async ({ openApp }) => {
   );
   for (const [name, screen, params] of await listDataScreens()) {
     await openScreen(page, screen, params);
-    await captureState(page, `${name}-loading`, { isLoading: true });
+    await captureState(page, `${name}-loading`, { waitsForContent: false });
   }
 });
 
@@ -49,6 +51,33 @@ test('a server error', async ({ openApp }) => {
     await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
     await captureState(page, `${name}-error`);
   }
+});
+
+test('account loading', async ({ openApp }) => {
+  const page = await openApp(await getSeedUser(), '/', (newPage) =>
+    newPage.route(ME_URL, () => {}),
+  );
+  await expect(getButton(page, 'Sign out')).toBeVisible();
+  await captureState(page, 'account-loading', { waitsForContent: false });
+
+  await page.route(ME_URL, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureState(page, 'account-error');
+});
+
+test('a rendering error', async ({ openApp }) => {
+  const page = await openApp(await getSeedUser(), '/', (newPage) =>
+    newPage.route(`${SERVER_URL}/api/v1/matches*`, (route) =>
+      route.fulfill({ json: { results: [{ id: 'match-without-fields' }], next_cursor: null } }),
+    ),
+  );
+  await expect(getButton(page, 'Back to Home')).toBeVisible();
+  await captureState(page, 'error-fallback', { waitsForContent: false });
+
+  await page.unrouteAll();
+  await pressButton(page, 'Back to Home');
+  await expect(page.getByRole('group', { name: /^Match with/ }).first()).toBeVisible();
 });
 
 test('offline after a start on Home', async ({ openApp }) => {

@@ -23,8 +23,8 @@ async function captureColorSchemes(page: Page, name: string) {
   }
 }
 
-export async function captureState(page: Page, name: string, { isLoading = false } = {}) {
-  if (!isLoading) {
+export async function captureState(page: Page, name: string, { waitsForContent = true } = {}) {
+  if (waitsForContent) {
     await waitForContent(page);
   }
   for (const viewport of VIEWPORTS) {

@@ -1,3 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
+import { request } from '@playwright/test';
+
+import { SERVER_URL } from '../../e2e/support/addresses';
 import { callApi, createUser, type TestUser } from '../../e2e/support/users';
 
 const SEED_PASSWORD = 'shelfhop-demo';
@@ -19,6 +24,16 @@ export function getSeedUser() {
 
 export function createUserInEmptyCity(displayName = 'Nina Vega') {
   return createUser(displayName, { city_id: LISBON_ID, position: null });
+}
+
+export async function uploadItemPhoto(owner: TestUser, itemId: string, buffer: Buffer) {
+  const client = await request.newContext();
+  await client.put(`${SERVER_URL}/api/v1/library-items/${itemId}/photos/${randomUUID()}`, {
+    headers: { Authorization: `Bearer ${owner.credentials.access}` },
+    multipart: { file: { name: 'photo.png', mimeType: 'image/png', buffer } },
+    failOnStatusCode: true,
+  });
+  await client.dispose();
 }
 
 async function findResult(path: string, isMatch: (result) => boolean) {
