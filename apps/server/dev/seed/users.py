@@ -1,8 +1,10 @@
 """Forty users across Montevideo. Each signs in as `<first name>@example.com` with `PASSWORD`."""
 
+from datetime import timedelta
 from itertools import cycle
 
 from django.contrib.auth.hashers import make_password
+from django.utils import timezone
 
 from shelfhop.accounts.models import User
 from shelfhop.cities.geometry import Cell
@@ -11,6 +13,8 @@ from shelfhop.core.text import normalize_text
 PASSWORD = "shelfhop-demo"  # noqa: S105
 STAFF_EMAIL = "staff@example.com"
 MONTEVIDEO_ID = 3441575
+# Exceeds the age of every seeded exchange, rating and post.
+ACCOUNT_AGE = timedelta(days=400)
 
 # First name in lowercase without accents, such as "maya", to the user.
 SeedUsers = dict[str, User]
@@ -65,5 +69,8 @@ def seed_users() -> SeedUsers:
             cell_lng=cell.lng,
             is_location_manual=False,
         )
+    # created_at is auto_now_add, so create() ignores a value for it.
+    user_ids = [user.id for user in users.values()]
+    User.objects.filter(id__in=user_ids).update(created_at=timezone.now() - ACCOUNT_AGE)
     User.objects.create_superuser(STAFF_EMAIL, PASSWORD)
     return users
