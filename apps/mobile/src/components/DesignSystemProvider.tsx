@@ -24,7 +24,11 @@ export function DesignSystemProvider({ getErrorMessage, children }: DesignSystem
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       <PortalProvider>
         {/* Android ignores a sheet's `aria-modal`, so TalkBack would reach the screen behind it. */}
-        <View collapsable={false} importantForAccessibility={hasOpenSheet ? 'no-hide-descendants' : 'auto'} style={styles.screens}>
+        <View
+          collapsable={false}
+          importantForAccessibility={hasOpenSheet ? 'no-hide-descendants' : 'auto'}
+          style={styles.screens}
+        >
           {children}
         </View>
         <ConfirmationOutlet />
