@@ -1,8 +1,10 @@
 import pytest
 from django.contrib.auth.models import Permission
 from django.test import Client
+from PIL import Image
 
 from shelfhop.communities.models import Community
+from shelfhop.core.images import store_image
 from shelfhop.moderation.models import Report
 from tests.accounts.factories import PASSWORD, UserFactory
 from tests.chat.factories import ConversationFactory, MessageFactory
@@ -174,7 +176,8 @@ def test_suspending_an_author_removes_each_selected_listing(staff_client, api_cl
 
 
 def test_remove_deletes_the_photo_of_a_suspended_user(review, api_client):
-    author = UserFactory(photo_key="profiles/reported", is_active=False)
+    photo_key = store_image(Image.new("RGB", (8, 8)), directory="profiles")
+    author = UserFactory(photo_key=photo_key, is_active=False)
     post_report(api_client, "user", author.id)
 
     review("remove_content")
