@@ -9,8 +9,11 @@ def build_edit_keys(word: str) -> list[str]:
 
 
 def build_search_words(books: Iterable[Book]) -> list[SearchWord]:
-    """Return unsaved rows in key order."""
+    """Return unsaved rows, in key order, for the words that are not stored yet."""
     words = {word for book in books for word in book.search_text.split()}
+    words.difference_update(
+        SearchWord.objects.filter(text__any=list(words)).values_list("text", flat=True)
+    )
     return [
         SearchWord(text=word, edit_keys=build_edit_keys(word))
         for word in sorted(words)
