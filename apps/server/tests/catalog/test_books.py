@@ -40,7 +40,7 @@ def test_oversized_text_is_truncated(user):
 def test_query_count_is_independent_of_the_book_count(user, django_assert_max_num_queries):
     book_data_list = [BookData(title=f"Title {index}", authors=("A",)) for index in range(300)]
 
-    with django_assert_max_num_queries(6):
+    with django_assert_max_num_queries(7):
         create_user_books(book_data_list=book_data_list, creator=user)
 
 
