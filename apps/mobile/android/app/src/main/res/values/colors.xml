@@ -1,4 +1,4 @@
 <resources>
-    <color name="bootsplash_background">#09090b</color>
+    <color name="page">#f6f6f9</color>
     <color name="accent">#8852e0</color>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#09090b</color>
+</resources>
