@@ -17,7 +17,7 @@ const TONE_COLORS: Record<BadgeTone, { fill: ColorName; text: ColorName }> = {
   info: { fill: 'info', text: 'onStatus' },
 };
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   tone?: BadgeTone;
 }
