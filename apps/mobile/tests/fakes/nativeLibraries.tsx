@@ -56,19 +56,19 @@ export const barcodeScanner = { useBarcodeScannerOutput: (options: object) => op
 
 export const geolocation = { requestAuthorization: jest.fn(), getCurrentPosition: jest.fn() };
 
-const passwords = new Map<string, string>();
+const keychainEntries = new Map<string, { username: string; password: string }>();
 
 export const keychain = {
   ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
   STORAGE_TYPE: { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' },
   getGenericPassword: async ({ service }: { service: string }) =>
-    passwords.has(service) && { password: passwords.get(service) },
+    keychainEntries.get(service) ?? false,
   setGenericPassword: async (
-    _username: string,
+    username: string,
     password: string,
     { service }: { service: string },
-  ) => void passwords.set(service, password),
-  resetGenericPassword: async ({ service }: { service: string }) => passwords.delete(service),
+  ) => void keychainEntries.set(service, { username, password }),
+  resetGenericPassword: async ({ service }: { service: string }) => keychainEntries.delete(service),
 };
 
 export const bootSplash = { hide: jest.fn(async () => undefined) };

@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { colorsByScheme } from '@/theme/colors';
+
 const APP_DIRECTORY = path.join(__dirname, '../../..');
 
 function readProjectFile(relativePath: string) {
@@ -30,4 +32,36 @@ test.each([
   const versions = [...readProjectFile(relativePath).matchAll(pattern)].map(([, match]) => match);
 
   expect(new Set(versions)).toEqual(new Set([JSON.parse(readProjectFile('app.json')).version]));
+});
+
+test('the Xcode target compiles the scene delegate that Info.plist names', () => {
+  const [, className] = /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/.exec(infoPlist);
+
+  expect(readProjectFile('ios/Shelfhop.xcodeproj/project.pbxproj')).toContain(
+    `/* ${className}.swift in Sources */,`,
+  );
+});
+
+describe.each([
+  ['light', 'values', 0],
+  ['dark', 'values-night', 1],
+])('the %s splash screen has the page color', (scheme, resourceDirectory, colorIndex) => {
+  const expectedColor = colorsByScheme[scheme].page;
+
+  test('on Android', () => {
+    expect(readProjectFile(`android/app/src/main/res/${resourceDirectory}/colors.xml`)).toContain(
+      `"page">${expectedColor}<`,
+    );
+  });
+
+  test('on iOS', () => {
+    const { colors } = JSON.parse(
+      readProjectFile(
+        'ios/Shelfhop/Colors.xcassets/BootSplashBackground-1b1fe6.colorset/Contents.json',
+      ),
+    );
+    const { red, green, blue } = colors[colorIndex].color.components;
+
+    expect(`#${red}${green}${blue}`.replaceAll('0x', '').toLowerCase()).toBe(expectedColor);
+  });
 });

@@ -1,3 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setGenericPassword } from 'react-native-keychain';
+
 import { secureStorage } from '@/device/native/secureStorage';
 
 jest.mock('react-native-keychain', () => require('@tests/fakes/nativeLibraries').keychain);
@@ -18,4 +21,18 @@ test('returns null for a removed key', async () => {
   await secureStorage.removeItem('key');
 
   expect(await secureStorage.getItem('key')).toBeNull();
+});
+
+test('returns null for an entry of an earlier installation', async () => {
+  await secureStorage.setItem('key', 'value');
+
+  await AsyncStorage.clear();
+
+  expect(await secureStorage.getItem('key')).toBeNull();
+});
+
+test('reads an entry of version 1.0.0', async () => {
+  await setGenericPassword('key', 'value', { service: 'key' });
+
+  expect(await secureStorage.getItem('key')).toBe('value');
 });
