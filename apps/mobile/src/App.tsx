@@ -1,19 +1,24 @@
-import { ErrorBoundary } from 'react-error-boundary';
+import { useEffect, useState } from 'react';
 
+import { AppErrorBoundary } from './AppErrorBoundary';
 import { AppProviders } from './AppProviders';
 import { SessionProvider } from './auth/SessionProvider';
 import type { DeviceServices } from './device/deviceServices';
+import { createDeepLinks } from './navigation/linking';
 import { RootNavigator } from './navigation/RootNavigator';
-import { ErrorFallbackScreen } from './screens/startup/ErrorFallbackScreen';
 
 export function App({ deviceServices }: { deviceServices: DeviceServices }) {
+  // Outside the error boundary, or its reset would open the launch link again.
+  const [deepLinks] = useState(createDeepLinks);
+  useEffect(() => deepLinks.start(), [deepLinks]);
+
   return (
     <AppProviders deviceServices={deviceServices}>
-      <ErrorBoundary FallbackComponent={ErrorFallbackScreen}>
+      <AppErrorBoundary>
         <SessionProvider>
-          <RootNavigator />
+          <RootNavigator linking={deepLinks.options} />
         </SessionProvider>
-      </ErrorBoundary>
+      </AppErrorBoundary>
     </AppProviders>
   );
 }

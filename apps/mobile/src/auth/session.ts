@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { revokeSession, type TokenPair } from '@/api/generated';
 import { setCurrentUser } from '@/api/hooks/me';
 import { configureHttpClient } from '@/api/httpClient';
@@ -13,6 +15,9 @@ import { useSessionStore } from './sessionStore';
 
 // Sign-out must also work with no connection, and without a long wait.
 const LOGOUT_TIMEOUT_MS = 3_000;
+
+// Android can recreate the activity during a restore, which must end before the next one begins.
+const restoreMutex = new Mutex();
 
 let deviceServices: DeviceServices;
 let stopAccountSync: (() => void) | undefined;
@@ -40,12 +45,23 @@ async function endSession({ hasExpired }: { hasExpired: boolean }): Promise<void
   }
 }
 
-async function restoreSession(): Promise<void> {
+/** Removes the stored responses of the last signed-in account, and none of its unsent data. */
+export async function removeAccountCache(): Promise<void> {
+  if (lastUserId !== null) {
+    await removeStoredQueries(lastUserId);
+  }
+}
+
+async function restoreSession(signal: AbortSignal): Promise<void> {
   const credentials = await loadCredentials(deviceServices.secureStorage);
   if (credentials) {
     await startAccount(credentials.userId);
   }
-  useSessionStore.setState({ isRestored: true, userId: credentials?.userId ?? null });
+  if (signal.aborted) {
+    stopAccount();
+  } else {
+    useSessionStore.setState({ isRestored: true, userId: credentials?.userId ?? null });
+  }
 }
 
 /** Connects the app to its server and resumes the stored session. Returns a function that stops. */
@@ -60,9 +76,11 @@ export function startSession(
     onConnectionError: checkServerHealth,
   });
   const unsubscribeFromNetworkState = subscribeToNetworkState();
-  restoreSession().catch(onError);
+  const restoreController = new AbortController();
+  restoreMutex.runExclusive(() => restoreSession(restoreController.signal)).catch(onError);
 
   return () => {
+    restoreController.abort();
     unsubscribeFromNetworkState();
     stopAccount();
     useSessionStore.setState(useSessionStore.getInitialState());

@@ -1,19 +1,17 @@
-import { useEffect, useState } from 'react';
+import type { LinkingOptions } from '@react-navigation/native';
 
 import { useSessionStore } from '@/auth/sessionStore';
 
 import { AccountNavigator } from './AccountNavigator';
 import { guestScreens } from './groups/auth';
-import { createDeepLinks } from './linking';
 import { NavigationRoot } from './NavigationRoot';
+import type { RootStackParamList } from './types';
 
-export function RootNavigator() {
+export function RootNavigator({ linking }: { linking: LinkingOptions<RootStackParamList> }) {
   const userId = useSessionStore((session) => session.userId);
-  const [deepLinks] = useState(createDeepLinks);
-  useEffect(() => deepLinks.start(), [deepLinks]);
 
   if (userId === null) {
     return <NavigationRoot screens={guestScreens} />;
   }
-  return <AccountNavigator key={userId} linking={deepLinks.options} />;
+  return <AccountNavigator key={userId} linking={linking} />;
 }

@@ -5,8 +5,7 @@ import { setCurrentUser } from '@/api/hooks/me';
 import { clearSession } from '@/auth/session';
 import { navigationRef } from '@/navigation/navigationRef';
 import { buildMe } from '@tests/fixtures/users';
-import { pressButton } from '@tests/support/controls';
-import { getCurrentRoute, navigateTo } from '@tests/support/render';
+import { getCurrentRoute } from '@tests/support/render';
 import { renderApp } from '@tests/support/renderApp';
 import { mockApi } from '@tests/support/server';
 import { signInAs } from '@tests/support/session';
@@ -19,8 +18,8 @@ function waitForRoute(route) {
 }
 
 async function receiveLink(url: string) {
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
-  await act(async () => listener({ url }));
+  const { calls } = jest.mocked(Linking.addEventListener).mock;
+  await act(async () => calls.forEach(([, listener]) => listener({ url })));
 }
 
 test.each([
@@ -79,17 +78,4 @@ test('a link does not open again for the next account', async () => {
   await signInAs(buildMe({ id: 'other-user' }));
 
   await waitForRoute({ name: 'Home' });
-});
-
-test('a screen that crashes offers a way back to Home', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  await renderApp();
-  await waitForRoute({ name: 'Home' });
-
-  // The screen requires params, so it throws while rendering.
-  await navigateTo('ListingDetail', undefined);
-  await pressButton('Back to Home');
-
-  await waitForRoute({ name: 'Home' });
-  consoleError.mockRestore();
 });

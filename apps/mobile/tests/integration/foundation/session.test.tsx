@@ -1,12 +1,15 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { getMe } from '@/api/generated';
-import { signOut } from '@/auth/session';
+import { CREDENTIALS_STORAGE_KEY } from '@/auth/credentials';
+import { signOut, startSession } from '@/auth/session';
 import { getCurrentUserId } from '@/auth/sessionStore';
 import { getMessageDraft, setMessageDraft } from '@/features/chat/messageDrafts';
 import { Outbox } from '@/outbox/Outbox';
 import { countUnsentEntries, OUTBOXES } from '@/outbox/outboxes';
-import { buildMe } from '@tests/fixtures/users';
+import { useIsSocketConnected } from '@/realtime/socket';
+import { createFakeDeviceServices } from '@tests/fakes/createFakeDeviceServices';
+import { buildCredentials, buildMe } from '@tests/fixtures/users';
 import { setOnline } from '@tests/support/environment';
 import { renderComponent } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
@@ -118,4 +121,17 @@ test('unreadable credentials start the app as a guest', async () => {
   await renderComponent(<></>, { me: null, deviceServices: { secureStorage } });
 
   expect(getCurrentUserId()).toBeNull();
+});
+
+test('a session that is stopped during its restore opens no socket', async () => {
+  const deviceServices = createFakeDeviceServices();
+  const credentials = JSON.stringify(buildCredentials(buildMe()));
+  await deviceServices.secureStorage.setItem(CREDENTIALS_STORAGE_KEY, credentials);
+
+  const stopSession = startSession(deviceServices, jest.fn());
+  stopSession();
+  await renderComponent(<></>, { me: null });
+
+  expect(getCurrentUserId()).toBeNull();
+  expect(useIsSocketConnected.getState()).toBe(false);
 });
