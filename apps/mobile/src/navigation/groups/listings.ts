@@ -1,3 +1,4 @@
+import type { ProfileItemKind } from '@/api/generated';
 import { ListingDetailScreen } from '@/screens/listings/ListingDetailScreen';
 import { UserProfileScreen } from '@/screens/listings/UserProfileScreen';
 
@@ -5,7 +6,7 @@ import type { ScreenGroup } from '../screenDefinition';
 
 export type ListingsParamList = {
   ListingDetail: { itemId: string };
-  UserProfile: { userId: string };
+  UserProfile: { userId: string; tab?: ProfileItemKind };
 };
 
 export const listingsScreens: ScreenGroup<ListingsParamList> = {
