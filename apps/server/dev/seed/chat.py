@@ -26,6 +26,7 @@ RATINGS = [
     (5, ""),
     (4, "A little late, but let me know in good time."),
     (4, ""),
+    (5, "Brought a bookmark as well. Thank you!"),
 ]
 
 
@@ -42,13 +43,14 @@ def seed_past_exchanges(users: SeedUsers, books: list[Book]) -> None:
     generator = random.Random("swaps")
     other_names = [name for name in users if name not in PAST_EXCHANGE_COUNTS]
     proposer_names = Counter(PAST_EXCHANGE_COUNTS).elements()
+    ratings = cycle(RATINGS)
 
     for index, names in enumerate(zip(proposer_names, cycle(other_names))):
         proposer, receiver = (users[name] for name in names)
         with start_chat(proposer, receiver, age=timedelta(days=85 - index)) as chat:
             exchange_id = chat.complete_two_way_exchange(*generator.sample(books, 2))
             for user in chat.users:
-                stars, comment = generator.choice(RATINGS)
+                stars, comment = next(ratings)
                 create_rating(user=user, exchange_id=exchange_id, stars=stars, comment=comment)
 
 

@@ -2,6 +2,9 @@
 
 import random
 from dataclasses import dataclass
+from datetime import timedelta
+
+from django.utils import timezone
 
 from dev.catalog import load_catalog_records
 from dev.seed.users import SeedUsers
@@ -102,6 +105,16 @@ def seed_library(users: SeedUsers) -> None:
             for seed_item in reversed(seed_items)
         ]
         create_items(owner=user, items=items)
+        backdate_items(name, items)
+
+
+def backdate_items(name: str, items: list[LibraryItem]) -> None:
+    """Spread `items` over past months in their order, so that lists by age mix owners."""
+    generator = random.Random(name)
+    ages_in_days = sorted((generator.uniform(20, 200) for _ in items), reverse=True)
+    for item, age_in_days in zip(items, ages_in_days, strict=True):
+        item.created_at = timezone.now() - timedelta(days=age_in_days)
+    LibraryItem.objects.bulk_update(items, ["created_at"])
 
 
 def generate_seed_items(name: str, titles: list[str]) -> list[SeedItem]:
