@@ -10,10 +10,10 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { BookRow } from '@/features/books/BookRow';
+import { useOpenChat } from '@/features/chat/useOpenChat';
 import { HiddenPostNotice } from '@/features/posts/HiddenPostNotice';
 import { PostByline } from '@/features/posts/PostByline';
 import { PostMenu } from '@/features/posts/PostMenu';
-import { useOpenChat } from '@/features/posts/useOpenChat';
 import { UserAvatar } from '@/features/users/UserAvatar';
 import { coverWidths, spacing } from '@/theme/metrics';
 
@@ -42,9 +42,7 @@ export const BoardPostCard = memo(function BoardPostCard({
       <View style={styles.row}>
         <UserAvatar user={author} size={28} />
         <PostByline author={author} createdAt={post.created_at} />
-        <View>
-          <Badge label={POST_KIND_LABELS[post.kind]} tone={KIND_TONES[post.kind]} />
-        </View>
+        <Badge label={POST_KIND_LABELS[post.kind]} tone={KIND_TONES[post.kind]} />
         <PostMenu
           key={post.id}
           post={post}

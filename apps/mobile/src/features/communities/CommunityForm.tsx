@@ -5,10 +5,9 @@ import { Controller } from 'react-hook-form';
 import type { CommunityDetail, CommunityJoinPolicy } from '@/api/generated';
 import { saveCommunity } from '@/api/hooks/communities';
 import { useServerForm } from '@/api/useServerForm';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
 import { Field } from '@/components/Field';
+import { FormFooter } from '@/components/FormFooter';
 import { FormTextField } from '@/components/FormTextField';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -40,7 +39,7 @@ interface CommunityFormProps {
 
 export function CommunityForm({ communityId, defaultValues, onSaved }: CommunityFormProps) {
   const [isCityPickerOpen, setIsCityPickerOpen] = useState(false);
-  const { form, submit, isSubmitting, formError } = useServerForm({
+  const { form, ...submission } = useServerForm({
     schema: communitySchema,
     defaultValues,
     onSubmit: saveValues,
@@ -59,10 +58,7 @@ export function CommunityForm({ communityId, defaultValues, onSaved }: Community
       variant="modal"
       title={communityId ? 'Edit community' : 'New community'}
       isScrollable
-      toolbar={formError && <Banner tone="danger" message={formError} />}
-      footer={
-        <Button label={communityId ? 'Save' : 'Create'} isBusy={isSubmitting} onPress={submit} />
-      }
+      footer={<FormFooter submitLabel={communityId ? 'Save' : 'Create'} {...submission} />}
     >
       <FormTextField
         control={control}

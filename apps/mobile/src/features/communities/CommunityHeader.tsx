@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
 import { Touchable } from '@/components/Touchable';
+import { useCompactWindow } from '@/components/useCompactWindow';
 import { UserAvatar } from '@/features/users/UserAvatar';
 import { formatCount, joinDetails } from '@/lib/text';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
@@ -17,7 +18,9 @@ import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 import { formatMemberCount, formatType, JOIN_POLICY_LABELS } from './labels';
 import { MembershipButton } from './MembershipButton';
 
+// A longer name is set in a smaller font.
 const MAX_TITLE_LENGTH = 30;
+const MAX_NARROW_TITLE_LENGTH = 16;
 const COLLAPSED_LINE_COUNT = 3;
 // About what the collapsed lines hold on a narrow phone.
 const COLLAPSED_CHARACTER_COUNT = 120;
@@ -50,6 +53,7 @@ export function CommunityHeader({ community }: { community: CommunityDetail }) {
   const navigation = useNavigation();
   const isInOtherCity = useCurrentUser().city?.id !== community.city.id;
   const communityId = community.id;
+  const maxTitleLength = useCompactWindow().isNarrow ? MAX_NARROW_TITLE_LENGTH : MAX_TITLE_LENGTH;
 
   return (
     <View style={styles.header}>
@@ -61,7 +65,7 @@ export function CommunityHeader({ community }: { community: CommunityDetail }) {
             isInOtherCity && community.city.name,
           ])}
         </Text>
-        <Text variant={community.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
+        <Text variant={community.name.length > maxTitleLength ? 'heading' : 'title'}>
           {community.name}
         </Text>
         {community.description ? <Description text={community.description} /> : null}
@@ -74,9 +78,7 @@ export function CommunityHeader({ community }: { community: CommunityDetail }) {
             style={styles.members}
           >
             {community.preview_members.map((member) => (
-              <View key={member.id} style={styles.avatar}>
-                <UserAvatar user={member} size={28} isPressable={false} />
-              </View>
+              <UserAvatar key={member.id} user={member} size={28} isPressable={false} />
             ))}
             <Text variant="control" color="accentText" style={styles.memberCount}>
               {formatMemberCount(community)}
@@ -116,7 +118,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  members: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
-  avatar: { marginRight: -spacing.xs },
-  memberCount: { marginLeft: spacing.md },
+  members: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  memberCount: { marginLeft: 6 },
 });

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 
 import type { Community } from '@/api/generated';
-import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
+import type { SheetAction } from '@/components/ActionSheet';
 import { IconButton } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 
 import { buildDeleteAction, buildLeaveAction } from './communityActions';
@@ -35,7 +34,7 @@ function useMenuActions(community: Community): SheetAction[] {
     label: 'Leave community',
     icon: LogOut,
     isDestructive: true,
-    onPress: () => runAction(buildLeaveAction(community)),
+    onPress: () => runAction(buildLeaveAction(community, () => navigation.goBack())),
   };
   if (!community.is_admin) {
     return [membersAction, ...safetyActions, leaveAction];
@@ -56,20 +55,13 @@ function useMenuActions(community: Community): SheetAction[] {
 }
 
 export function CommunityMenu({ community }: { community: Community }) {
-  const [isOpen, setIsOpen] = useState(false);
   const shareInvitation = useShareInvitation(community);
   const actions = useMenuActions(community);
 
   return (
     <>
       <IconButton icon={Share} label="Share invitation" onPress={shareInvitation} />
-      <IconButton icon={Ellipsis} label="Community options" onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={community.name}
-        actions={actions}
-      />
+      <MenuButton label="Community options" title={community.name} actions={actions} />
     </>
   );
 }

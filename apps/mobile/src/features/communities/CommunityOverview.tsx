@@ -10,6 +10,7 @@ import { flattenPages } from '@/api/pagination';
 import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
+import { ListSkeleton } from '@/components/ListSkeleton';
 import { PaginatedList } from '@/components/PaginatedList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { spacing } from '@/theme/metrics';
@@ -26,6 +27,9 @@ export function CommunityOverview() {
   const hasJoined = joinedCommunities.length > 0;
   // The lower list waits for the upper one, which would otherwise push it down on arrival.
   const listQuery = joinedQuery.data ? discoverQuery : joinedQuery;
+
+  const isCityEmpty = discoverQuery.data?.pages[0]?.results.length === 0;
+  const hasCitySection = hasJoined || (joinedQuery.data !== undefined && !isCityEmpty);
 
   const header = (
     <View style={styles.header}>
@@ -49,7 +53,7 @@ export function CommunityOverview() {
           )}
         </View>
       )}
-      {joinedQuery.data && <SectionHeader title={`${hasJoined ? 'More in' : 'In'} ${cityName}`} />}
+      {hasCitySection && <SectionHeader title={`${hasJoined ? 'More in' : 'In'} ${cityName}`} />}
     </View>
   );
 
@@ -58,6 +62,7 @@ export function CommunityOverview() {
       query={{ ...listQuery, refetch: invalidateCommunityLists }}
       header={header}
       renderItem={(community) => <CommunityRow community={community} />}
+      loadingView={<ListSkeleton leading="tile" />}
       offlineMessage="Communities load when you're back online."
       emptyView={
         <EmptyState

@@ -7,6 +7,7 @@ import { invalidateCommunity } from '@/api/hooks/communities';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { useCompactWindow } from '@/components/useCompactWindow';
 
 import { CommunityArt } from './CommunityArt';
 import { CommunityHeader } from './CommunityHeader';
@@ -37,6 +38,8 @@ function getNotice({ membership_state: membershipState }: CommunityDetail) {
 
 /** What a user who is not an active member sees. */
 export function CommunityPreview({ community }: { community: CommunityDetail }) {
+  const { isShort } = useCompactWindow();
+
   return (
     <ScreenLayout
       variant="pushed"
@@ -44,7 +47,7 @@ export function CommunityPreview({ community }: { community: CommunityDetail }) 
       isScrollable
       onRefresh={() => invalidateCommunity(community.id)}
     >
-      <CommunityArt communityId={community.id} width="100%" height={168} />
+      <CommunityArt communityId={community.id} width="100%" height={isShort ? 96 : 168} />
       <CommunityHeader community={community} />
       <Card isPadded={false}>
         <EmptyState {...getNotice(community)} />

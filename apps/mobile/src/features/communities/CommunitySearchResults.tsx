@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 
 import { useCommunities } from '@/api/hooks/communities';
 import { EmptyState } from '@/components/EmptyState';
+import { ListSkeleton } from '@/components/ListSkeleton';
 import { PaginatedList } from '@/components/PaginatedList';
 
 import { CommunityRow } from './CommunityRow';
@@ -16,6 +17,7 @@ export function CommunitySearchResults({ text }: { text: string }) {
     <PaginatedList
       query={communitiesQuery}
       renderItem={(community) => <CommunityRow community={community} />}
+      loadingView={<ListSkeleton leading="tile" />}
       emptyView={
         <EmptyState
           icon={SearchX}

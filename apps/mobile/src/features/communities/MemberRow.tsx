@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import type { Community, Member, MembershipState } from '@/api/generated';
 import { useCurrentUserId } from '@/auth/sessionStore';
@@ -60,7 +59,7 @@ function MemberControls({ community, member, state }: MemberRowProps) {
     case 'active':
       return (
         <>
-          <View>{member.is_admin && <Badge label="Admin" tone="accent" />}</View>
+          {member.is_admin && <Badge label="Admin" tone="accent" />}
           {!isCurrentUser && <MemberMenu community={community} user={user} />}
         </>
       );

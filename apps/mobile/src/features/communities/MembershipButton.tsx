@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,6 +10,7 @@ import { buildJoinAction, buildLeaveAction, buildWithdrawAction } from './commun
 import { useCommunityAction } from './useCommunityAction';
 
 export function MembershipButton({ community }: { community: Community }) {
+  const navigation = useNavigation();
   const { runAction, isRunning } = useCommunityAction(community.id);
   const buttonProps = { size: 'small', isBusy: isRunning } as const;
 
@@ -20,7 +22,7 @@ export function MembershipButton({ community }: { community: Community }) {
           label="Joined"
           icon={Check}
           variant="secondary"
-          onPress={() => runAction(buildLeaveAction(community))}
+          onPress={() => runAction(buildLeaveAction(community, () => navigation.goBack()))}
         />
       );
     case 'pending':

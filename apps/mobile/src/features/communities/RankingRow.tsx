@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { RankingEntry } from '@/api/generated';
 import { useCurrentUserId } from '@/auth/sessionStore';
@@ -21,11 +21,7 @@ export function RankingRow({ entry }: { entry: RankingEntry }) {
       }
       subtitle={<Text variant="caption">{formatActivity(entry)}</Text>}
     >
-      {isCurrentUser && (
-        <View>
-          <Badge label="You" tone="accent" />
-        </View>
-      )}
+      {isCurrentUser && <Badge label="You" tone="accent" />}
       <Text variant="rowTitle">{entry.score}</Text>
     </UserRow>
   );

@@ -45,7 +45,9 @@ function describeLeaving(community: Community): string {
     : "You'll no longer see its books and board. You can join again at any time.";
 }
 
-export function buildLeaveAction(community: Community): CommunityAction {
+/** The server deletes a community when its last member leaves. */
+export function buildLeaveAction(community: Community, onDeleted: () => void): CommunityAction {
+  const isLastMember = community.member_count === 1;
   return {
     confirmation: {
       title: `Leave ${community.name}?`,
@@ -53,7 +55,12 @@ export function buildLeaveAction(community: Community): CommunityAction {
       confirmLabel: 'Leave',
       isDestructive: true,
     },
-    sendRequest: () => leaveCommunity({ path: { community_id: community.id } }),
+    sendRequest: async () => {
+      await leaveCommunity({ path: { community_id: community.id } });
+      if (isLastMember) {
+        onDeleted();
+      }
+    },
     successText: `You left ${community.name}`,
   };
 }

@@ -1,19 +1,13 @@
 import { z } from 'zod';
 
 import type { BoardPostKind, Book, CommunityJoinPolicy, CommunityType } from '@/api/generated';
+import { buildTextSchema } from '@/lib/buildTextSchema';
 import { countCharacters } from '@/lib/text';
 
 const MIN_NAME_LENGTH = 3;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_DESCRIPTION_LENGTH = 1000;
 export const MAX_BOARD_POST_LENGTH = 500;
-
-function buildTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCharacters(text) <= maxLength, `Use at most ${maxLength} characters.`);
-}
 
 export const communitySchema = z.object({
   name: buildTextSchema(MAX_NAME_LENGTH)

@@ -1,5 +1,5 @@
-import { getErrorText } from '@/api/errorText';
 import { useCommunityWrite } from '@/api/hooks/communities';
+import { showErrorToast } from '@/api/showErrorToast';
 import { requestConfirmation } from '@/components/confirmation';
 import { showToast } from '@/components/toast';
 
@@ -22,10 +22,7 @@ export function useCommunityAction(communityId: string): CommunityActionRunner {
     if (confirmation && !(await requestConfirmation(confirmation))) {
       return;
     }
-    await mutateAsync(sendRequest).then(
-      () => showToast(successText),
-      (error: unknown) => showToast(getErrorText(error), { tone: 'danger' }),
-    );
+    await mutateAsync(sendRequest).then(() => showToast(successText), showErrorToast);
   }
 
   return { runAction: (action) => void confirmAndSend(action), isRunning: isPending };

@@ -1,21 +1,18 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getErrorText } from '@/api/errorText';
 import type { UserIdentity } from '@/api/generated';
+import { showErrorToast } from '@/api/showErrorToast';
 import { useCurrentUserId } from '@/auth/sessionStore';
-import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
+import type { SheetAction } from '@/components/ActionSheet';
 import { requestConfirmation } from '@/components/confirmation';
-import { IconButton } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { showToast } from '@/components/toast';
+import { useOpenChat } from '@/features/chat/useOpenChat';
 import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 import { getFirstName } from '@/lib/text';
 import { spacing } from '@/theme/metrics';
-
-import { useOpenChat } from './useOpenChat';
 
 interface PostMenuProps {
   post: { id: string; author: UserIdentity };
@@ -27,7 +24,6 @@ interface PostMenuProps {
 
 /** Give it `key={post.id}`: a recycled row must not keep the sheet open for another post. */
 export function PostMenu({ post, targetType, canModerate = false, onDelete }: PostMenuProps) {
-  const [isOpen, setIsOpen] = useState(false);
   const { author } = post;
   const isOwnPost = useCurrentUserId() === author.id;
   const openChat = useOpenChat();
@@ -44,7 +40,7 @@ export function PostMenu({ post, targetType, canModerate = false, onDelete }: Po
     if (isConfirmed) {
       await onDelete().then(
         () => showToast(isOwnPost ? 'Post deleted' : 'Post removed'),
-        (error: unknown) => showToast(getErrorText(error), { tone: 'danger' }),
+        showErrorToast,
       );
     }
   }
@@ -66,22 +62,13 @@ export function PostMenu({ post, targetType, canModerate = false, onDelete }: Po
   const title = isOwnPost ? 'Your post' : `${author.display_name}'s post`;
 
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        label={`Options: ${title}`}
-        variant="plain"
-        color="textSecondary"
-        onPress={() => setIsOpen(true)}
-        style={styles.button}
-      />
-      <ActionSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={title}
-        actions={actions}
-      />
-    </>
+    <MenuButton
+      label={`Options: ${title}`}
+      title={title}
+      actions={actions}
+      variant="plain"
+      style={styles.button}
+    />
   );
 }
 

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
-import { useOpenChat } from '@/features/posts/useOpenChat';
+import { useOpenChat } from '@/features/chat/useOpenChat';
 import { UserAvatar } from '@/features/users/UserAvatar';
+import { getFirstName } from '@/lib/text';
 import { radii, spacing } from '@/theme/metrics';
 
 import type { LivePresence } from './useLivePresences';
@@ -24,7 +25,7 @@ export function PresenceCard({ presence: { user, isLive } }: { presence: LivePre
         style={styles.name}
       >
         <Text variant="control" align="center" numberOfLines={1}>
-          {user.display_name}
+          {getFirstName(user.display_name)}
         </Text>
       </View>
       <TextLink

@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
 import { Text } from '@/components/Text';
+import { useCompactWindow } from '@/components/useCompactWindow';
 import { formatNumber, joinDetails } from '@/lib/text';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -26,6 +27,7 @@ function formatLiveCount({ query, presences }: LivePresences): string | null {
 export function PresenceSection({ thread }: { thread: Thread }) {
   const livePresences = useLivePresences(thread.book.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { isNarrow } = useCompactWindow();
   const readingCount = thread.reading_count;
 
   if (readingCount === 0) {
@@ -50,7 +52,7 @@ export function PresenceSection({ thread }: { thread: Thread }) {
     <View style={styles.section}>
       <SectionHeader
         title={joinDetails([
-          `${formatNumber(readingCount)} reading near you`,
+          `${formatNumber(readingCount)} ${isNarrow ? 'reading' : 'reading near you'}`,
           formatLiveCount(livePresences),
         ])}
         action={readingCount > VISIBLE_CARD_COUNT ? seeAllAction : undefined}

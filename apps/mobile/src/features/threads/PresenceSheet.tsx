@@ -3,8 +3,8 @@ import { ListSkeleton } from '@/components/ListSkeleton';
 import { PaginatedList } from '@/components/PaginatedList';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useOpenChat } from '@/features/chat/useOpenChat';
 import { UserRow } from '@/features/users/UserRow';
-import { useOpenChat } from '@/features/posts/useOpenChat';
 
 import type { LivePresence, LivePresences } from './useLivePresences';
 

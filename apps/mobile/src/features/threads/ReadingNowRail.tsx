@@ -15,7 +15,7 @@ const TITLE = 'Reading now near you';
 const MAX_COVER_COUNT = 10;
 const SKELETON_KEYS = [0, 1, 2, 3];
 
-/** Renders nothing when nobody nearby is reading. Spans the window and brings its own gutter. */
+/** Renders nothing when nobody nearby is reading. */
 export function ReadingNowRail() {
   const navigation = useNavigation();
   const { data, isLoading } = useReadingNow();
@@ -62,7 +62,7 @@ export function ReadingNowRail() {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  section: { gap: spacing.md, marginTop: spacing.xs },
   skeleton: {
     flexDirection: 'row',
     gap: spacing.md,

@@ -3,8 +3,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import type { BoardPostKind } from '@/api/generated';
 import { saveBoardPost } from '@/api/hooks/communities';
 import { useServerForm } from '@/api/useServerForm';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { FormFooter } from '@/components/FormFooter';
 import { FormTextField } from '@/components/FormTextField';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -26,7 +25,7 @@ const PLACEHOLDERS: Record<BoardPostKind, string> = {
 
 export function CreateBoardPostScreen({ navigation, route }: RootScreenProps<'CreateBoardPost'>) {
   const { communityId, kind: initialKind = 'seeking' } = route.params;
-  const { form, submit, isSubmitting, formError } = useServerForm({
+  const { form, ...submission } = useServerForm({
     schema: boardPostSchema,
     defaultValues: { kind: initialKind, text: '', book: null },
     onSubmit: savePost,
@@ -46,8 +45,7 @@ export function CreateBoardPostScreen({ navigation, route }: RootScreenProps<'Cr
       variant="modal"
       title="New post"
       isScrollable
-      toolbar={formError && <Banner tone="danger" message={formError} />}
-      footer={<Button label="Post" isBusy={isSubmitting} onPress={submit} />}
+      footer={<FormFooter submitLabel="Post" {...submission} />}
     >
       <SegmentedControl
         role="radio"

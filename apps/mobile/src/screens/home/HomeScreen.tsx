@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 
 import { useMatches } from '@/api/hooks/matches';
 import { useCurrentUser } from '@/api/hooks/me';
@@ -16,7 +15,6 @@ import { MatchRailSkeleton } from '@/features/home/MatchRailSkeleton';
 import { EmptyMatches } from '@/features/matches/EmptyMatches';
 import { ReadingNowRail } from '@/features/threads/ReadingNowRail';
 import { getFirstName } from '@/lib/text';
-import { spacing } from '@/theme/metrics';
 
 export function HomeScreen() {
   const navigation = useNavigation();
@@ -46,7 +44,7 @@ export function HomeScreen() {
         />
       )}
       <QueryStateView
-        query={matchesQuery}
+        query={{ ...matchesQuery, refetch: refresh }}
         loadingView={<MatchRailSkeleton />}
         offlineMessage="Your matches will show when you're connected again."
       >
@@ -54,13 +52,7 @@ export function HomeScreen() {
           page?.results.length ? <MatchRail page={page} /> : <EmptyMatches />
         }
       </QueryStateView>
-      <View style={styles.fullBleed}>
-        <ReadingNowRail />
-      </View>
+      <ReadingNowRail />
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  fullBleed: { marginTop: spacing.xs, marginHorizontal: -spacing.gutter },
-});

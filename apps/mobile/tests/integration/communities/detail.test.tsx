@@ -155,3 +155,13 @@ test('deleting the community leaves the screen', async () => {
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
 });
+
+test('leaving as the last member leaves the screen', async () => {
+  mockApi('delete', '/communities/:id/membership');
+  await renderCommunity({ is_admin: true, member_count: 1 });
+
+  await pressButton('Joined');
+  await pressButton('Leave');
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
+});

@@ -24,7 +24,7 @@ export function useRankingTab({ id: communityId }: Community, isSelected: boolea
     })),
     header: (
       <>
-        <SectionHeader title="Last 90 days" />
+        <SectionHeader title="Swaps + posts · last 90 days" />
         {entries.length > 0 && <RankingPodium entries={entries} />}
       </>
     ),
