@@ -8,7 +8,7 @@ import { getVisibleBounds } from '@/lib/mercator';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { findPlaceNames, isRingLabelCovered, selectRingRadiiKm } from './landmarks';
+import { findPlaceNames, isClearOfEdges, isRingLabelCovered, selectRingRadiiKm } from './landmarks';
 import { MapCredit } from './MapCredit';
 import { MapLabel } from './MapLabel';
 import { findTilePackAt, findTilePackInBounds, MIN_ZOOM } from './tilePacks';
@@ -58,7 +58,8 @@ export function BaseMap({
         view: <MapLabel text={`${radiusKm} km`} isSmall />,
       })),
     )
-    .filter(({ position }) => !isRingLabelCovered(position, placeNames, camera.zoom));
+    .filter(({ position }) => !isRingLabelCovered(position, placeNames, camera.zoom))
+    .filter(({ position }) => onCameraChange || isClearOfEdges(position, camera, size));
   const placeLabels: MapMarker[] = placeNames.map(({ name, position }) => ({
     id: `place:${position.lat},${position.lng}:${scheme}`,
     position,

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { MapCamera, MapMarker, MapSize } from '@/device/mapSurface';
@@ -33,15 +32,17 @@ interface ClusterMapProps<Point> {
   onSelect: (points: Point[]) => void;
   /** Heights that other views cover. */
   insets?: MapInsets;
-  style?: StyleProp<ViewStyle>;
+}
+
+interface UserView {
+  areaKey: string;
+  camera: MapCamera;
+  /** Keeps the camera's center between the insets, which grow when a cluster's card opens. */
+  isOnCluster: boolean;
 }
 
 export function ClusterMap<Point extends WeightedPoint>(props: ClusterMapProps<Point>) {
-  return (
-    <MapFrame style={props.style}>
-      {(size) => <MeasuredClusterMap {...props} size={size} />}
-    </MapFrame>
-  );
+  return <MapFrame>{(size) => <MeasuredClusterMap {...props} size={size} />}</MapFrame>;
 }
 
 function MeasuredClusterMap<Point extends WeightedPoint>({
@@ -57,23 +58,27 @@ function MeasuredClusterMap<Point extends WeightedPoint>({
 
   // The camera follows the results until the user moves it, and again when the area changes.
   const areaKey = `${lat},${lng},${radiusKm}`;
-  const [userView, setUserView] = useState<{ areaKey: string; camera: MapCamera }>();
-  const fittedCamera = useMemo(() => {
-    const positions = points.length > 0 ? points : getRadiusCorners({ lat, lng }, radiusKm);
-    return fitCamera(positions, size, { top, bottom });
-  }, [points, lat, lng, radiusKm, size, top, bottom]);
-  const camera = userView?.areaKey === areaKey ? userView.camera : fittedCamera;
+  const [userView, setUserView] = useState<UserView>();
+  const camera = useMemo(() => {
+    const insets = { top, bottom };
+    if (userView?.areaKey !== areaKey) {
+      const positions = points.length > 0 ? points : getRadiusCorners({ lat, lng }, radiusKm);
+      return fitCamera(positions, size, insets);
+    }
+    const { center, zoom } = userView.camera;
+    return userView.isOnCluster ? centerCamera(center, zoom, insets) : userView.camera;
+  }, [userView, areaKey, points, lat, lng, radiusKm, size, top, bottom]);
 
   const index = useMemo(() => buildClusterIndex(points), [points]);
   const clusters = useMemo(() => getClusters(index, camera, size), [index, camera, size]);
 
   function moveCamera(nextCamera: MapCamera) {
-    setUserView({ areaKey, camera: nextCamera });
+    setUserView({ areaKey, camera: nextCamera, isOnCluster: false });
   }
 
   function openCluster(cluster: Cluster<Point>) {
     const zoom = cluster.expansionZoom ?? camera.zoom;
-    moveCamera(centerCamera(cluster.position, zoom, { top, bottom }));
+    setUserView({ areaKey, camera: { center: cluster.position, zoom }, isOnCluster: true });
     onSelect(cluster.expansionZoom === undefined ? cluster.points : []);
   }
 

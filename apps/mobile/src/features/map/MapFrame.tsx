@@ -1,16 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { type LayoutChangeEvent, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import type { MapSize } from '@/device/mapSurface';
 import { createStyles } from '@/theme/createStyles';
 
 interface MapFrameProps {
-  style?: StyleProp<ViewStyle>;
   children: (size: MapSize) => ReactNode;
 }
 
 /** Measures the area of a map, which every camera calculation needs. */
-export function MapFrame({ style, children }: MapFrameProps) {
+export function MapFrame({ children }: MapFrameProps) {
   const styles = useStyles();
   const [size, setSize] = useState<MapSize>();
 
@@ -22,7 +21,7 @@ export function MapFrame({ style, children }: MapFrameProps) {
   }
 
   return (
-    <View testID="map" style={[styles.frame, style]} onLayout={handleLayout}>
+    <View testID="map" style={styles.frame} onLayout={handleLayout}>
       {size && children(size)}
     </View>
   );

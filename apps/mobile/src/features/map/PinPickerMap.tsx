@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { MapCamera } from '@/device/mapSurface';
 import { type Coordinates, isSamePosition } from '@/lib/geo';
@@ -10,33 +9,24 @@ import { MapFrame } from './MapFrame';
 import { findPinRingCenter, getPinCamera, PIN_MAX_ZOOM } from './pinCamera';
 
 interface PinPickerMapProps {
-  position: Coordinates;
+  initialPosition: Coordinates;
   onChange: (position: Coordinates) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** The pin stays in the center. Dragging or tapping the map moves a position under it. */
-export function PinPickerMap({ position, onChange, style }: PinPickerMapProps) {
-  const [camera, setCamera] = useState(() => getPinCamera(position));
-  const [ringCenter] = useState(() => findPinRingCenter(position));
-  const [previousPosition, setPreviousPosition] = useState(position);
-
-  if (!isSamePosition(position, previousPosition)) {
-    setPreviousPosition(position);
-    if (!isSamePosition(position, camera.center)) {
-      setCamera({ center: position, zoom: camera.zoom });
-    }
-  }
+export function PinPickerMap({ initialPosition, onChange }: PinPickerMapProps) {
+  const [camera, setCamera] = useState(() => getPinCamera(initialPosition));
+  const [ringCenter] = useState(() => findPinRingCenter(initialPosition));
 
   function moveCamera(nextCamera: MapCamera) {
     setCamera(nextCamera);
-    if (!isSamePosition(nextCamera.center, position)) {
+    if (!isSamePosition(nextCamera.center, camera.center)) {
       onChange(nextCamera.center);
     }
   }
 
   return (
-    <MapFrame style={style}>
+    <MapFrame>
       {(size) => (
         <>
           <BaseMap

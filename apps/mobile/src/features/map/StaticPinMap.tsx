@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Coordinates } from '@/lib/geo';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -18,14 +18,12 @@ interface StaticPinMapProps {
   accessibilityLabel: string;
   /** Draws an area in place of a pin. */
   isApproximate?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function StaticPinMap({
   position: { lat, lng },
   accessibilityLabel,
   isApproximate = false,
-  style,
 }: StaticPinMapProps) {
   const { colors } = useTheme();
   const camera = useMemo(
@@ -42,7 +40,7 @@ export function StaticPinMap({
   };
 
   return (
-    <MapFrame style={style}>
+    <MapFrame>
       {(size) => (
         <>
           <BaseMap

@@ -21,6 +21,8 @@ const PLACE_NAME_SPACING = { x: 120, y: 44 };
 const RING_LABEL_SPACING = { x: 70, y: 20 };
 const RING_RADII_KM = [0.5, 1, 2, 3, 5, 10, 15, 25, 50, 100];
 const MIN_RING_SPACING_POINTS = 44;
+// Half of a label's height, plus the credit along the bottom edge.
+const EDGE_MARGIN_POINTS = 32;
 
 /** Returns the most populous visible places that no tile pack labels and that do not overlap. */
 export function findPlaceNames(camera: MapCamera, size: MapSize): PlaceName[] {
@@ -54,6 +56,12 @@ export function isRingLabelCovered(
   return places.some((place) =>
     areLabelsOverlapping(place.position, position, zoom, RING_LABEL_SPACING),
   );
+}
+
+/** A static map cannot be panned to reveal a label that its top or bottom edge cuts. */
+export function isClearOfEdges(position: Coordinates, camera: MapCamera, size: MapSize): boolean {
+  const innerSize = { width: size.width, height: size.height - 2 * EDGE_MARGIN_POINTS };
+  return containsPosition(getVisibleBounds(camera, innerSize), position);
 }
 
 function areLabelsOverlapping(

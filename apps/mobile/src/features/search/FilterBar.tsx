@@ -1,13 +1,21 @@
 import { memo } from 'react';
 
+import type { LibraryItemMode } from '@/api/generated';
+import type { ChipOption } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
-import { CONDITION_OPTIONS, GENRE_OPTIONS, MODE_OPTIONS } from '@/features/books/labels';
+import { CONDITION_OPTIONS, GENRE_OPTIONS } from '@/features/books/labels';
 
 import { CityFilter } from './CityFilter';
 import { LanguageFilter } from './LanguageFilter';
 import { RadiusFilter } from './RadiusFilter';
 import type { FilterChangeHandler, SearchFilters } from './searchFilters';
 import { ValueFilter } from './ValueFilter';
+
+const MODE_FILTER_OPTIONS: ChipOption<LibraryItemMode>[] = [
+  { value: 'exchange', label: 'Swap only' },
+  { value: 'give', label: 'Gift only' },
+  { value: 'either', label: 'Either' },
+];
 
 interface FilterBarProps {
   filters: SearchFilters;
@@ -36,7 +44,7 @@ export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterBa
       />
       <ValueFilter
         label="Swap or gift"
-        options={MODE_OPTIONS}
+        options={MODE_FILTER_OPTIONS}
         values={filters.mode}
         onChange={(mode) => onChange({ mode })}
       />

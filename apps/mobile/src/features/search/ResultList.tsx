@@ -1,6 +1,7 @@
 import { memo, useCallback } from 'react';
 
 import { useSearchResults } from '@/api/hooks/search';
+import { OfflineState } from '@/components/OfflineState';
 import { PaginatedList } from '@/components/PaginatedList';
 import { ListingRow } from '@/features/listings/ListingRow';
 import { useIsOnline } from '@/lib/useIsOnline';
@@ -8,7 +9,6 @@ import { useIsOnline } from '@/lib/useIsOnline';
 import { EmptyResultList } from './EmptyResultList';
 import { ResultListHeader } from './ResultListHeader';
 import { buildSearchCriteria, type SearchViewProps } from './searchFilters';
-import { SearchOfflineState } from './SearchOfflineState';
 import { useRecentSearches } from './useRecentSearches';
 
 interface ResultListProps extends SearchViewProps {
@@ -24,7 +24,7 @@ export const ResultList = memo(function ResultList({ onSelectRecent, ...search }
   const saveRecentSearch = useCallback(() => addText(text), [addText, text]);
 
   if (!isOnline) {
-    return <SearchOfflineState />;
+    return <OfflineState message="Search needs a connection. Your library and chats still work." />;
   }
 
   return (

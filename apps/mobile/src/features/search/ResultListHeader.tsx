@@ -35,6 +35,7 @@ export function ResultListHeader({
   firstPage,
   onSelectRecent,
 }: ResultListHeaderProps) {
+  const isEmpty = firstPage?.results.length === 0;
   const addToWanted = useAddToWanted(text);
   const clearAction = hasBookFilters(filters)
     ? { label: 'Clear filters', onPress: () => onChangeFilters(CLEARED_BOOK_FILTERS) }
@@ -47,7 +48,9 @@ export function ResultListHeader({
   return (
     <View style={styles.header}>
       {text === '' && <RecentSearchChips onSelect={onSelectRecent} />}
-      <SectionHeader title={getTitle(firstPage, filters)} action={action} />
+      {(action || !isEmpty) && (
+        <SectionHeader title={getTitle(firstPage, filters)} action={action} />
+      )}
     </View>
   );
 }

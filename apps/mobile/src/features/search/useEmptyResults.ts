@@ -17,6 +17,7 @@ interface EmptyResults {
 /** What the list and the map say, and offer, when a search finds nothing. */
 export function useEmptyResults({ text, filters, onChangeFilters }: SearchViewProps): EmptyResults {
   const addToWanted = useAddToWanted(text);
+  const isBrowsing = text === '' && !hasBookFilters(filters);
   const widerRadiusKm = getWiderRadiusKm(filters.radiusKm);
   const actions = [
     widerRadiusKm !== undefined && {
@@ -31,8 +32,8 @@ export function useEmptyResults({ text, filters, onChangeFilters }: SearchViewPr
   ];
 
   return {
-    title: `No books within ${filters.radiusKm} km${filters.city ? ` of ${filters.city.name}` : ''}`,
-    message: "Add a book to your wanted list, and you'll get a match when someone offers it.",
+    title: `${isBrowsing ? 'No books' : 'Not found'} within ${filters.radiusKm} km${filters.city ? ` of ${filters.city.name}` : ''}`,
+    message: "Add a book to Wanted, and we'll match you when it's offered.",
     actions: actions.filter((action) => action !== false),
   };
 }

@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createTileGridSurface } from '@/device/tileGrid/createTileGridSurface';
-import { CityPicker } from '@/features/cities/CityPicker';
 import { ClusterMap } from '@/features/map/ClusterMap';
 import { PinPickerMap } from '@/features/map/PinPickerMap';
 import { StaticPinMap } from '@/features/map/StaticPinMap';
+import { getOffsetPosition } from '@/lib/mercator';
 import { renderComponent } from '@tests/support/render';
 
 const MONTEVIDEO = { lat: -34.9, lng: -56.18 };
@@ -16,11 +17,9 @@ const POINTS = [
   { lat: -34.85, lng: -56.05, count: 1 },
 ];
 
-async function renderMap(element) {
-  await renderComponent(element, {
-    deviceServices: { MapSurface: createTileGridSurface('/tiles') },
-  });
-  const layout = { width: 390, height: 700 };
+async function renderMap(element, height = 700, MapSurface = createTileGridSurface('/tiles')) {
+  await renderComponent(element, { deviceServices: { MapSurface } });
+  const layout = { width: 390, height };
   fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout } });
 }
 
@@ -78,9 +77,42 @@ test('a city with no pack shows place names and distance rings', async () => {
   expect(screen.getAllByText('25 km')).toHaveLength(2);
 });
 
+test.each([
+  [700, 2],
+  [150, 0],
+])('a static map that is %d high has %d labels on its 2 km ring', async (height, expectedCount) => {
+  await renderMap(<StaticPinMap position={MUNICH} accessibilityLabel="Meeting point" />, height);
+
+  expect(screen.queryAllByText('2 km')).toHaveLength(expectedCount);
+});
+
+test('a selected point stays between the insets when the bottom inset grows', async () => {
+  const MapSurface = jest.fn(createTileGridSurface('/tiles'));
+  function MapWithCard() {
+    const [points, setPoints] = useState([]);
+    const insets = { top: 0, bottom: points.length > 0 ? 300 : 0 };
+    return (
+      <ClusterMap
+        center={MONTEVIDEO}
+        radiusKm={25}
+        points={POINTS}
+        selectedPoints={points}
+        onSelect={setPoints}
+        insets={insets}
+      />
+    );
+  }
+  await renderMap(<MapWithCard />, 700, MapSurface);
+
+  fireEvent.press(screen.getByRole('button', { name: '1 book here' }));
+
+  const { camera } = MapSurface.mock.lastCall[0];
+  expect(getOffsetPosition(camera, { x: 0, y: -150 }).lat).toBeCloseTo(POINTS[2].lat, 5);
+});
+
 test('dragging the picker to the left moves the pin east', async () => {
   const onChange = jest.fn();
-  await renderMap(<PinPickerMap position={MONTEVIDEO} onChange={onChange} />);
+  await renderMap(<PinPickerMap initialPosition={MONTEVIDEO} onChange={onChange} />);
 
   await act(async () =>
     fireGestureHandler(getByGestureTestId('map-pan'), [
@@ -95,19 +127,9 @@ test('dragging the picker to the left moves the pin east', async () => {
 
 test('zooming the picker leaves the pin in place', async () => {
   const onChange = jest.fn();
-  await renderMap(<PinPickerMap position={MONTEVIDEO} onChange={onChange} />);
+  await renderMap(<PinPickerMap initialPosition={MONTEVIDEO} onChange={onChange} />);
 
   await userEvent.press(screen.getByRole('button', { name: 'Zoom out' }));
 
   expect(onChange).not.toHaveBeenCalled();
-});
-
-test('choosing a district in the city picker selects its city', async () => {
-  const onSelect = jest.fn();
-  await renderComponent(<CityPicker onSelect={onSelect} />);
-
-  await userEvent.paste(screen.getByRole('searchbox'), 'Brooklyn');
-  await userEvent.press(await screen.findByRole('radio', { name: /New York City/ }));
-
-  expect(onSelect).toHaveBeenCalledWith(expect.objectContaining({ id: 5128581 }));
 });

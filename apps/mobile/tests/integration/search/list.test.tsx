@@ -120,6 +120,12 @@ test('says when results allow for a typo', async () => {
   expect(await screen.findByText('Similar spellings')).toBeOnTheScreen();
 });
 
+test('an empty result for a text does not say that the area has no books', async () => {
+  await renderSearch({ params: { query: 'dune' } });
+
+  expect(await screen.findByText('Not found within 10 km')).toBeOnTheScreen();
+});
+
 test('an empty result offers a wider radius', async () => {
   const { getLastQuery } = await renderSearch({ params: { query: 'dune' } });
 

@@ -1,12 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { applyServerErrors } from '@/api/formErrors';
 import type { Exchange } from '@/api/generated';
 import { useSetMeeting } from '@/api/hooks/exchanges';
 import { useCurrentUser } from '@/api/hooks/me';
+import { useServerForm } from '@/api/useServerForm';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/Field';
 import { FormFooter } from '@/components/FormFooter';
@@ -15,7 +14,7 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { useCompactWindow } from '@/components/useCompactWindow';
 import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
 import { PinPickerMap } from '@/features/map/PinPickerMap';
-import { countCharacters } from '@/lib/text';
+import { buildTextSchema } from '@/lib/buildTextSchema';
 
 import { buildLocalTime } from './meetingTime';
 import { MeetingTimeField } from './MeetingTimeField';
@@ -24,14 +23,7 @@ const MAX_LABEL_LENGTH = 80;
 const DEFAULT_CLOCK = '18:00';
 
 const meetingSchema = z.object({
-  label: z
-    .string()
-    .trim()
-    .min(1, 'Name the place.')
-    .refine(
-      (label) => countCharacters(label) <= MAX_LABEL_LENGTH,
-      `Use at most ${MAX_LABEL_LENGTH} characters.`,
-    ),
+  label: buildTextSchema(MAX_LABEL_LENGTH).min(1, 'Name the place.'),
   local_time: z.string(),
   pin: z.object({ lat: z.number(), lng: z.number() }),
 });
@@ -41,58 +33,35 @@ export function MeetingForm({ exchange }: { exchange: Exchange }) {
   const { position } = useCurrentUser();
   const { isShort } = useCompactWindow();
   const meetingMutation = useSetMeeting(exchange.id);
-  const form = useForm<z.infer<typeof meetingSchema>>({
-    resolver: zodResolver(meetingSchema),
+  const { form, ...submission } = useServerForm({
+    schema: meetingSchema,
     defaultValues: {
       label: meeting?.label ?? '',
       local_time: meeting?.local_time ?? buildLocalTime(1, DEFAULT_CLOCK),
       pin: meeting?.pin ?? position ?? undefined,
     },
+    onSubmit: sendMeeting,
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const { leaveScreen } = useUnsavedChangesGuard(isDirty);
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const sendMeeting = form.handleSubmit(async (values) => {
-    try {
-      await meetingMutation.mutateAsync(values);
-    } catch (error) {
-      applyServerErrors(error, form);
-      return;
-    }
+  async function sendMeeting(values: z.infer<typeof meetingSchema>) {
+    await meetingMutation.mutateAsync(values);
     leaveScreen();
-  });
+  }
 
   return (
     <ScreenLayout
       variant="modal"
       title={meeting ? 'Change meeting' : 'Set a meeting'}
       isScrollable
-      footer={
-        <FormFooter
-          submitLabel="Send meeting"
-          submit={() => void sendMeeting()}
-          isSubmitting={isSubmitting}
-          formError={errors.root?.server?.message}
-        />
-      }
+      footer={<FormFooter submitLabel="Send meeting" {...submission} />}
     >
-      <Controller
-        control={form.control}
-        name="pin"
-        render={({ field }) => (
-          <Field label="Where" hint="Drag the map to place the pin. Only you two see it.">
-            <Card isPadded={false} style={isShort ? styles.shortMap : styles.map}>
-              <PinPickerMap position={field.value} onChange={field.onChange} />
-            </Card>
-          </Field>
-        )}
-      />
       <FormTextField
         control={form.control}
         name="label"
         label="Place"
         placeholder="Library entrance, café, station…"
-        hint="Choose a busy public place, in daylight if you can."
+        hint="Choose a busy public place, in daylight."
         returnKeyType="done"
       />
       <Controller
@@ -107,12 +76,23 @@ export function MeetingForm({ exchange }: { exchange: Exchange }) {
           />
         )}
       />
+      <Controller
+        control={form.control}
+        name="pin"
+        render={({ field }) => (
+          <Field label="Pin" hint="Drag the map to move it. Only you two see it.">
+            <Card isPadded={false} style={isShort ? styles.shortMap : styles.map}>
+              <PinPickerMap initialPosition={field.value} onChange={field.onChange} />
+            </Card>
+          </Field>
+        )}
+      />
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
   map: { height: 280 },
-  // Leaves the Place field and its error in view.
+  // The map takes drags for itself, so the form needs room around it to scroll from.
   shortMap: { height: 190 },
 });
