@@ -11,7 +11,7 @@ import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { callApi, createUser } from './support/users';
 
-function chooseBook(page: Page, item) {
+function selectBook(page: Page, item) {
   return page.getByRole('radio', { name: item.book.title }).click();
 }
 
@@ -27,8 +27,8 @@ test('acceptance 6: an accepted proposal reserves both items', async ({ openApp 
 
   await pressButton(anaPage, 'Exchange actions');
   await pressButton(anaPage, 'Propose a swap');
-  await chooseBook(anaPage, tomItem);
-  await chooseBook(anaPage, anaItem);
+  await selectBook(anaPage, tomItem);
+  await selectBook(anaPage, anaItem);
   await pressButton(anaPage, 'Propose swap');
   await expect(tomPage.getByText('Ana proposes a swap')).toBeVisible();
   await pressButton(tomPage, 'Accept');
@@ -53,7 +53,7 @@ test('acceptance 7: a reserved book cannot be proposed again', async ({ openApp 
 
   await pressButton(page, 'Exchange actions');
   await pressButton(page, 'Give a book');
-  await chooseBook(page, chat.anaItem);
+  await selectBook(page, chat.anaItem);
   await pressButton(page, 'Offer as a gift');
 
   await expect(page.getByText('This book is already promised')).toBeVisible();
@@ -91,7 +91,7 @@ test('acceptance 11: a message sent offline is pending, then delivered', async (
   const tomPage = await openApp(tom, path);
   await expect(anaPage.getByText('Say hello to Tom')).toBeVisible();
   await anaPage.context().setOffline(true);
-  await expect(anaPage.getByText("Messages are sent when you're back.")).toBeVisible();
+  await expect(anaPage.getByText('Messages are sent later.')).toBeVisible();
 
   await sendMessage(anaPage, 'Saturday morning, then?');
   await expect(anaPage.getByText('pending')).toBeVisible();

@@ -1,12 +1,9 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useMemo, useRef } from 'react';
-import { ScrollView } from 'react-native';
 
 import type { Conversation, Exchange, Message } from '@/api/generated';
 import { useExchanges } from '@/api/hooks/exchanges';
 import { useMessages } from '@/api/hooks/messages';
 import { useCurrentUserId } from '@/auth/sessionStore';
-import { EmptyState } from '@/components/EmptyState';
 import { QueryStateView } from '@/components/QueryStateView';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { isExchangeOpen } from '@/features/exchanges/exchangeRules';
@@ -20,9 +17,9 @@ import { ChatComposer } from './ChatComposer';
 import { ChatHeader } from './ChatHeader';
 import { ChatMenu } from './ChatMenu';
 import { ChatSkeleton } from './ChatSkeleton';
-import { getPeerName } from './chatText';
 import { ChatToolbar } from './ChatToolbar';
 import { ClosedChatNotice } from './ClosedChatNotice';
+import { EmptyChat } from './EmptyChat';
 import { messageOutbox } from './messageOutbox';
 import { MessageTimeline, type TimelineRef } from './MessageTimeline';
 import { buildTimeline } from './timeline';
@@ -58,7 +55,7 @@ export function ChatContent({ conversation, prefill }: ChatContentProps) {
     <>
       {prefill && (
         <SuggestedProposal
-          key={`${prefill.myItemId}:${prefill.theirItemId}`}
+          key={`${prefill.ownItemId}:${prefill.peerItemId}`}
           conversationId={conversation.id}
           prefill={prefill}
           exchanges={exchanges}
@@ -92,15 +89,7 @@ export function ChatContent({ conversation, prefill }: ChatContentProps) {
         />
       ) : (
         <QueryStateView query={messagesQuery} loadingView={<ChatSkeleton />}>
-          {() => (
-            <ScrollView keyboardDismissMode="on-drag">
-              <EmptyState
-                icon={MessageCircle}
-                title={`Say hello to ${getPeerName(conversation.peer)}`}
-                message="Write a message, or tap + to propose a swap or a gift."
-              />
-            </ScrollView>
-          )}
+          {() => <EmptyChat conversation={conversation} />}
         </QueryStateView>
       )}
     </ScreenLayout>

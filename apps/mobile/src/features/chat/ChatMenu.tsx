@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState } from 'react';
 
 import type { Conversation } from '@/api/generated';
-import { ActionSheet } from '@/components/ActionSheet';
-import { IconButton } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 
 export function ChatMenu({ conversation: { peer, status } }: { conversation: Conversation }) {
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const safetyActions = useSafetyActions({
     targetType: 'user',
     targetId: peer.id,
@@ -23,14 +19,10 @@ export function ChatMenu({ conversation: { peer, status } }: { conversation: Con
   };
 
   return (
-    <>
-      <IconButton icon={Ellipsis} label="More options" onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={peer.display_name}
-        actions={status === 'open' ? [profileAction, ...safetyActions] : safetyActions}
-      />
-    </>
+    <MenuButton
+      label="More options"
+      title={peer.display_name}
+      actions={status === 'open' ? [profileAction, ...safetyActions] : safetyActions}
+    />
   );
 }

@@ -1,6 +1,6 @@
-import { getErrorText } from '@/api/errorText';
 import type { Conversation } from '@/api/generated';
 import { useUnblockUser } from '@/api/hooks/blocks';
+import { showErrorToast } from '@/api/showErrorToast';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
@@ -28,7 +28,7 @@ export function ClosedChatNotice({
   const unblockPeer = () =>
     unblockMutation.mutate(peer.id, {
       onSuccess: () => showToast(`${peerName} is unblocked`),
-      onError: (error) => showToast(getErrorText(error), { tone: 'danger' }),
+      onError: showErrorToast,
     });
 
   return (

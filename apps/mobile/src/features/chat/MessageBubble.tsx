@@ -17,6 +17,7 @@ interface MessageBubbleProps {
   item: TimelineItem;
   isOwn: boolean;
   hasTime: boolean;
+  isChatOpen: boolean;
   deliveryStatus?: 'sent' | 'read';
   onOpenMenu: (message: Message) => void;
 }
@@ -25,6 +26,7 @@ export const MessageBubble = memo(function MessageBubble({
   item: { text, message, unsentEntry },
   isOwn,
   hasTime,
+  isChatOpen,
   deliveryStatus,
   onOpenMenu,
 }: MessageBubbleProps) {
@@ -43,7 +45,7 @@ export const MessageBubble = memo(function MessageBubble({
           <Text color={isOwn ? 'onAccent' : 'textPrimary'}>{text}</Text>
         </Touchable>
       )}
-      {unsentEntry && <UnsentStatus entry={unsentEntry} />}
+      {unsentEntry && <UnsentStatus entry={unsentEntry} isChatOpen={isChatOpen} />}
       {message && hasTime && (
         <Text variant="mono">{joinDetails([formatTime(message.created_at), deliveryStatus])}</Text>
       )}

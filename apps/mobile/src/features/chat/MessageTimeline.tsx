@@ -7,11 +7,10 @@ import {
   type MessageProps,
 } from 'react-native-gifted-chat';
 
-import { getErrorText } from '@/api/errorText';
 import type { Conversation, Exchange, Message } from '@/api/generated';
 import { useLoadEarlierMessages } from '@/api/hooks/messages';
+import { showErrorToast } from '@/api/showErrorToast';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
 import { ExchangeCard } from '@/features/exchanges/cards/ExchangeCard';
 import { formatDayHeading } from '@/lib/dates';
 import { spacing } from '@/theme/metrics';
@@ -56,10 +55,7 @@ export function MessageTimeline({
   const [menu, setMenu] = useState<{ message: Message; isOpen: boolean }>();
   const openMenu = useCallback((message: Message) => setMenu({ message, isOpen: true }), []);
 
-  const loadEarlierMessages = () =>
-    earlierMessages.mutate(undefined, {
-      onError: (error) => showToast(getErrorText(error), { tone: 'danger' }),
-    });
+  const loadEarlierMessages = () => earlierMessages.mutate(undefined, { onError: showErrorToast });
 
   function getDeliveryStatus(message?: Message) {
     if (!message || message !== messages[0] || message.sender_id === peer.id) {
@@ -91,6 +87,7 @@ export function MessageTimeline({
         item={item}
         isOwn={item.user._id !== peer.id}
         hasTime={isLastInGroup(item, nextMessage)}
+        isChatOpen={conversation.status === 'open'}
         deliveryStatus={getDeliveryStatus(message)}
         onOpenMenu={openMenu}
       />

@@ -7,7 +7,13 @@ import { Text } from '@/components/Text';
 import { messageOutbox } from './messageOutbox';
 import type { UnsentEntry } from './timeline';
 
-export function UnsentStatus({ entry }: { entry: UnsentEntry }) {
+interface UnsentStatusProps {
+  entry: UnsentEntry;
+  isChatOpen: boolean;
+}
+
+/** In a closed chat a retry cannot succeed, and the footer already gives the reason. */
+export function UnsentStatus({ entry, isChatOpen }: UnsentStatusProps) {
   if (entry.status === 'pending') {
     return <PendingLabel />;
   }
@@ -15,7 +21,7 @@ export function UnsentStatus({ entry }: { entry: UnsentEntry }) {
   return (
     <View style={styles.failure}>
       <Text variant="caption" color="dangerText" align="right" role="alert">
-        Not sent. {entry.errorText}
+        Not sent. {isChatOpen && entry.errorText}
       </Text>
       <View style={styles.actions}>
         <Button
@@ -24,12 +30,14 @@ export function UnsentStatus({ entry }: { entry: UnsentEntry }) {
           size="small"
           onPress={() => void messageOutbox.discard(entry.id)}
         />
-        <Button
-          label="Retry"
-          variant="secondary"
-          size="small"
-          onPress={() => void messageOutbox.retry(entry.id)}
-        />
+        {isChatOpen && (
+          <Button
+            label="Retry"
+            variant="secondary"
+            size="small"
+            onPress={() => void messageOutbox.retry(entry.id)}
+          />
+        )}
       </View>
     </View>
   );

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Exchange } from '@/api/generated';
 import { useCurrentUserId } from '@/auth/sessionStore';
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { BookCover } from '@/features/books/BookCover';
-import { createStyles } from '@/theme/createStyles';
-import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
+import { ExchangeArrows } from './ExchangeArrows';
 import { type ExchangeItem, isExchangeOpen, listExchangeItems } from './exchangeRules';
 
 const COVER_WIDTH = 84;
@@ -21,7 +19,6 @@ interface ExchangeBooksProps {
 }
 
 export function ExchangeBooks({ exchange, onNavigate }: ExchangeBooksProps) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const [firstItem, secondItem] = listExchangeItems(exchange, useCurrentUserId());
 
@@ -54,9 +51,7 @@ export function ExchangeBooks({ exchange, onNavigate }: ExchangeBooksProps) {
       {renderItem(firstItem)}
       {secondItem && (
         <>
-          <View style={styles.exchangeIcon}>
-            <Icon icon={ArrowLeftRight} size={18} color="accentText" />
-          </View>
+          <ExchangeArrows coverWidth={COVER_WIDTH} />
           {renderItem(secondItem)}
         </>
       )}
@@ -64,19 +59,8 @@ export function ExchangeBooks({ exchange, onNavigate }: ExchangeBooksProps) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   item: { flex: 1, alignItems: 'center', gap: spacing.sm },
   title: { alignSelf: 'stretch', fontSize: 14 },
-  exchangeIcon: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginTop: 64,
-    marginHorizontal: -spacing.sm,
-    borderWidth: 1,
-    borderRadius: radii.pill,
-    borderColor: colors.outline,
-  },
-}));
+});

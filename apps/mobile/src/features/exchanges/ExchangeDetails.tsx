@@ -10,6 +10,7 @@ import { spacing } from '@/theme/metrics';
 import { ExchangeBooks } from './ExchangeBooks';
 import { ExchangeButtons } from './ExchangeButtons';
 import { ExchangeProgress } from './ExchangeProgress';
+import { isAwaitingPeer } from './exchangeRules';
 import { MeetingSummary } from './meetings/MeetingSummary';
 
 interface ExchangeDetailsProps {
@@ -20,9 +21,6 @@ interface ExchangeDetailsProps {
 }
 
 export function ExchangeDetails({ exchange, peer, onLeave }: ExchangeDetailsProps) {
-  const isAwaitingPeer =
-    exchange.state === 'completed_one' && !exchange.completed_by.includes(peer.id);
-
   return (
     <View style={styles.details}>
       <ExchangeBooks exchange={exchange} onNavigate={onLeave} />
@@ -32,7 +30,9 @@ export function ExchangeDetails({ exchange, peer, onLeave }: ExchangeDetailsProp
           <MeetingSummary meeting={exchange.meeting} />
         </Card>
       )}
-      {isAwaitingPeer && <Text align="center">Waiting for {getPeerName(peer)} to confirm.</Text>}
+      {isAwaitingPeer(exchange, peer.id) && (
+        <Text align="center">Waiting for {getPeerName(peer)} to confirm.</Text>
+      )}
       <View style={styles.buttons}>
         <ExchangeButtons exchange={exchange} onPress={onLeave} />
         <ExchangeButtons exchange={exchange} actions={['cancel']} onPress={onLeave} />

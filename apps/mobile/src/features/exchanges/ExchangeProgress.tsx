@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import type { Exchange, ExchangeState } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { StepProgress } from '@/components/StepProgress';
@@ -14,7 +16,15 @@ const STEP_INDEXES: Record<Exclude<ExchangeState, 'declined' | 'cancelled'>, num
 
 export function ExchangeProgress({ exchange: { state } }: { exchange: Exchange }) {
   if (state === 'declined' || state === 'cancelled') {
-    return <Badge label={state === 'declined' ? 'Declined' : 'Cancelled'} />;
+    return (
+      <View style={styles.outcome}>
+        <Badge label={state === 'declined' ? 'Declined' : 'Cancelled'} />
+      </View>
+    );
   }
   return <StepProgress steps={STEPS} currentIndex={STEP_INDEXES[state]} />;
 }
+
+const styles = StyleSheet.create({
+  outcome: { alignItems: 'center' },
+});

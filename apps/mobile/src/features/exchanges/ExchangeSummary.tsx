@@ -20,7 +20,7 @@ export function ExchangeSummary({ items, title, caption }: ExchangeSummaryProps)
         <BookCover key={index} book={book} width={24} />
       ))}
       <View style={styles.text}>
-        <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
+        <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}

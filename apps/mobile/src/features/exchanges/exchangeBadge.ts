@@ -1,13 +1,8 @@
 import type { Exchange } from '@/api/generated';
-import type { BadgeTone } from '@/components/Badge';
+import type { BadgeProps } from '@/components/Badge';
 
 import { getExchangeNoun } from './exchangeText';
 import { formatLocalClock, formatLocalDate } from './meetings/meetingTime';
-
-interface BadgeProps {
-  label: string;
-  tone: BadgeTone;
-}
 
 const WEEKDAY_RANGE_MS = 6 * 24 * 60 * 60 * 1000;
 const OWN_TURN_BADGE: BadgeProps = { label: 'Your turn', tone: 'warning' };

@@ -21,6 +21,11 @@ export function isExchangeOpen(exchange: Exchange): boolean {
   return exchange.state === 'proposed' || isExchangeAgreed(exchange);
 }
 
+/** True while only the other user still has to mark the exchange completed. */
+export function isAwaitingPeer(exchange: Exchange, peerId: string): boolean {
+  return exchange.state === 'completed_one' && !exchange.completed_by.includes(peerId);
+}
+
 /** A gift has one item. A swap has two, and the one that `userId` gets comes first. */
 export function listExchangeItems(
   exchange: Exchange,

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getErrorText } from '@/api/errorText';
 import type { Exchange } from '@/api/generated';
 import { type ExchangeTransition, useExchangeTransition } from '@/api/hooks/exchanges';
+import { showErrorToast } from '@/api/showErrorToast';
 import { requestConfirmation } from '@/components/confirmation';
-import { showToast } from '@/components/toast';
 
 import type { ExchangeAction } from './exchangeRules';
 import { getExchangeNoun } from './exchangeText';
@@ -46,7 +45,7 @@ export function useExchangeActions(): ExchangeActions {
         await mutateAsync(transition);
       }
     } catch (error) {
-      showToast(getErrorText(error), { tone: 'danger' });
+      showErrorToast(error);
     }
   }
 

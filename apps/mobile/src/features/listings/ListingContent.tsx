@@ -8,6 +8,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Text } from '@/components/Text';
+import { useCompactWindow } from '@/components/useCompactWindow';
 import { PhotoStrip } from '@/features/photos/PhotoStrip';
 import { formatNumber } from '@/lib/text';
 
@@ -29,6 +30,8 @@ export function ListingContent({ detail }: { detail: ListingDetail }) {
   const navigation = useNavigation();
   const { listing, note, photos, reading_count: readingCount } = detail;
   const isOwnListing = useCurrentUserId() === listing.owner.id;
+  const { isNarrow } = useCompactWindow();
+  const readingText = readingCount > 0 ? `${formatNumber(readingCount)} reading` : undefined;
 
   return (
     <>
@@ -42,7 +45,8 @@ export function ListingContent({ detail }: { detail: ListingDetail }) {
         <ListRow
           icon={MessagesSquare}
           title="Open discussion"
-          value={readingCount > 0 ? `${formatNumber(readingCount)} reading` : undefined}
+          subtitle={isNarrow ? readingText : undefined}
+          value={isNarrow ? undefined : readingText}
           onPress={() => navigation.navigate('BookThread', { bookId: listing.book.id })}
         />
       </ListGroup>

@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { LibraryItemMode, Listing } from '@/api/generated';
-import { Badge } from '@/components/Badge';
+import { Badge, type BadgeProps } from '@/components/Badge';
 import { Text } from '@/components/Text';
+import { useCompactWindow } from '@/components/useCompactWindow';
 import { BookCover } from '@/features/books/BookCover';
 import { formatAuthors } from '@/features/books/bookText';
 import { CONDITION_LABELS, GENRE_LABELS } from '@/features/books/labels';
@@ -10,18 +11,17 @@ import { getLanguageName } from '@/features/books/languages';
 import { joinDetails } from '@/lib/text';
 import { coverWidths, spacing } from '@/theme/metrics';
 
-const NARROW_WINDOW_WIDTH = 360;
 const LONG_TITLE_LENGTH = 50;
 
 const MODE_BADGES = {
   exchange: { label: 'Exchange', tone: 'info' },
   give: { label: 'Gift', tone: 'success' },
   either: { label: 'Swap or gift', tone: 'info' },
-} as const satisfies Record<LibraryItemMode, object>;
+} as const satisfies Record<LibraryItemMode, BadgeProps>;
 
 export function ListingHeader({ listing }: { listing: Listing }) {
   const { book, condition, mode } = listing;
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { isNarrow } = useCompactWindow();
   const [genre] = book.genres;
   const eyebrow = joinDetails([
     genre && GENRE_LABELS[genre],

@@ -2,13 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
+import { useCompactWindow } from '@/components/useCompactWindow';
 import { coverWidths, radii, spacing } from '@/theme/metrics';
 
 export function ListingSkeleton() {
+  const coverWidth = useCompactWindow().isNarrow ? coverWidths.rail : coverWidths.header;
+
   return (
     <SkeletonGroup style={styles.page}>
       <View style={styles.header}>
-        <Skeleton width={coverWidths.header} height={coverWidths.header * 1.5} radius={radii.sm} />
+        <Skeleton width={coverWidth} height={coverWidth * 1.5} radius={radii.sm} />
         <View style={styles.details}>
           <Skeleton width="60%" height={12} />
           <Skeleton height={24} />

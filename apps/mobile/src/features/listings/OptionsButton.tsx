@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 
 import type { UserSummary } from '@/api/generated';
-import { ActionSheet } from '@/components/ActionSheet';
-import { IconButton } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { useDeviceServices } from '@/device/DeviceServicesContext';
 import { useSafetyActions } from '@/features/moderation/useSafetyActions';
 
@@ -21,21 +18,12 @@ interface OptionsButtonProps {
 export function OptionsButton({ title, shareMessage, ...target }: OptionsButtonProps) {
   const navigation = useNavigation();
   const { shareText } = useDeviceServices();
-  const [isOpen, setIsOpen] = useState(false);
   // Screens lower in the stack may show the blocked user too.
   const returnToTabs = () => navigation.navigate('Tabs', undefined, { pop: true });
   const safetyActions = useSafetyActions({ ...target, onBlocked: returnToTabs });
   const shareAction = { label: 'Share', icon: Share, onPress: () => void shareText(shareMessage) };
 
   return (
-    <>
-      <IconButton icon={Ellipsis} label="More options" onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={title}
-        actions={[shareAction, ...safetyActions]}
-      />
-    </>
+    <MenuButton label="More options" title={title} actions={[shareAction, ...safetyActions]} />
   );
 }

@@ -15,9 +15,14 @@ import { UserItemList } from './UserItemList';
 
 type ProfileTab = ProfileItemKind | 'ratings';
 
-export function UserProfileContent({ profile }: { profile: UserProfile }) {
+interface UserProfileContentProps {
+  profile: UserProfile;
+  initialTab: ProfileTab;
+}
+
+export function UserProfileContent({ profile, initialTab }: UserProfileContentProps) {
   const { user } = profile;
-  const [tab, setTab] = useState<ProfileTab>('offered');
+  const [tab, setTab] = useState(initialTab);
 
   const header = (
     <View style={styles.header}>

@@ -30,7 +30,7 @@ export const UserWantedRow = memo(function UserWantedRow({
       accessibilityLabel={`Offer yours: ${book.title}`}
       size="small"
       variant="secondary"
-      onPress={() => navigation.navigate('Chat', { userId, proposal: { myItemId: ownOfferId } })}
+      onPress={() => navigation.navigate('Chat', { userId, proposal: { ownItemId: ownOfferId } })}
     />
   );
   return <BookRow book={book} trailing={offerButton} />;

@@ -11,6 +11,6 @@ export function buildChatParams(
     return { userId };
   }
   // An owner who only gives the book away expects nothing in return.
-  const myItemId = listing.mode === 'give' ? undefined : returnOffer?.id;
-  return { userId, proposal: { theirItemId: listing.id, myItemId } };
+  const ownItemId = listing.mode === 'give' ? undefined : returnOffer?.id;
+  return { userId, proposal: { peerItemId: listing.id, ownItemId } };
 }

@@ -18,6 +18,7 @@ export function EmptyMatches() {
   const navigation = useNavigation();
   const itemCount =
     useLibraryItems('offered').items.length + useLibraryItems('wanted').items.length;
+  const addedBooks = itemCount === 1 ? 'book' : formatCount(itemCount, 'book');
 
   return (
     <View style={styles.container}>
@@ -27,7 +28,7 @@ export function EmptyMatches() {
           Add books you offer or want to see matches
         </Text>
         <Text variant="caption" align="center">
-          {itemCount > 0 && `No match yet for the ${formatCount(itemCount, 'book')} you added. `}
+          {itemCount > 0 && `No match yet for the ${addedBooks} you added. `}
           The more you add, the sooner one turns up.
         </Text>
         <Button

@@ -22,12 +22,16 @@ export const MatchCard = memo(function MatchCard({ match }: { match: Match }) {
   const navigation = useNavigation();
   const dismissWithUndo = useDismissWithUndo();
   const { user } = match;
-  const { badgeLabel, badgeTone, actionLabel } = MATCH_TEXTS[match.kind];
+  const { badge, actionLabel } = MATCH_TEXTS[match.kind];
 
   const openProposal = () =>
     navigation.navigate('Chat', {
       userId: user.id,
-      proposal: { myItemId: match.my_item?.id, theirItemId: match.their_item?.id },
+      proposal: {
+        ownItemId: match.my_item?.id,
+        peerItemId: match.their_item?.id,
+        kind: match.kind === 'gift' ? 'requested_gift' : undefined,
+      },
     });
 
   return (
@@ -40,7 +44,7 @@ export const MatchCard = memo(function MatchCard({ match }: { match: Match }) {
             <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
               {user.display_name}
             </Text>
-            <Badge label={badgeLabel} tone={badgeTone} />
+            <Badge {...badge} />
           </View>
           <UserStatsLine user={user} />
         </View>

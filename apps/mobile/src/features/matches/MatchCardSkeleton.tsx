@@ -5,7 +5,11 @@ import { Skeleton } from '@/components/Skeleton';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
 import { radii, spacing } from '@/theme/metrics';
 
+import { useMutualCoverWidth } from './useMutualCoverWidth';
+
 export function MatchCardSkeleton() {
+  const coverWidth = useMutualCoverWidth();
+
   return (
     <Card>
       <SkeletonGroup style={styles.content}>
@@ -14,8 +18,8 @@ export function MatchCardSkeleton() {
           <Skeleton width={160} height={16} />
         </View>
         <View style={styles.covers}>
-          <Skeleton width={100} height={150} radius={radii.sm} />
-          <Skeleton width={100} height={150} radius={radii.sm} />
+          <Skeleton width={coverWidth} height={coverWidth * 1.5} radius={radii.sm} />
+          <Skeleton width={coverWidth} height={coverWidth * 1.5} radius={radii.sm} />
         </View>
         <Skeleton height={48} radius={radii.field} />
       </SkeletonGroup>

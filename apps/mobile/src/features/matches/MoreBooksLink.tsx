@@ -1,17 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import type { UserSummary } from '@/api/generated';
 import { TextLink } from '@/components/TextLink';
 import { spacing } from '@/theme/metrics';
 
-interface MoreBooksLinkProps {
-  user: UserSummary;
-  /** Includes the book that the card shows. */
-  bookCount: number;
-}
+import type { MatchSide } from './matchSides';
 
-export function MoreBooksLink({ user, bookCount }: MoreBooksLinkProps) {
+export function MoreBooksLink({ side: { user, bookCount, profileTab } }: { side: MatchSide }) {
   const navigation = useNavigation();
   if (bookCount <= 1) {
     return null;
@@ -23,7 +18,7 @@ export function MoreBooksLink({ user, bookCount }: MoreBooksLinkProps) {
       <TextLink
         label={label}
         accessibilityLabel={`${label} with ${user.display_name}`}
-        onPress={() => navigation.navigate('UserProfile', { userId: user.id })}
+        onPress={() => navigation.navigate('UserProfile', { userId: user.id, tab: profileTab })}
       />
     </View>
   );

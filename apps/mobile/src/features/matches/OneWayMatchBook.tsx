@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { ItemSummary, UserSummary } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { useCompactWindow } from '@/components/useCompactWindow';
@@ -9,19 +8,14 @@ import { CONDITION_LABELS } from '@/features/books/labels';
 import { coverWidths, spacing } from '@/theme/metrics';
 
 import { MatchCover } from './MatchCover';
+import type { MatchSide } from './matchSides';
 import { MoreBooksLink } from './MoreBooksLink';
 import { useForeignLanguageName } from './useForeignLanguageName';
 
 const COVER_WIDTH = 116;
 
-interface OneWayMatchBookProps {
-  label: string;
-  item: ItemSummary;
-  bookCount: number;
-  user: UserSummary;
-}
-
-export function OneWayMatchBook({ label, item, bookCount, user }: OneWayMatchBookProps) {
+export function OneWayMatchBook({ side }: { side: MatchSide }) {
+  const { label, item } = side;
   const { isNarrow } = useCompactWindow();
   const languageName = useForeignLanguageName(item.book);
 
@@ -38,7 +32,7 @@ export function OneWayMatchBook({ label, item, bookCount, user }: OneWayMatchBoo
         </Text>
         {languageName && <Text variant="caption">In {languageName}</Text>}
         {item.condition && <Badge label={CONDITION_LABELS[item.condition]} />}
-        <MoreBooksLink user={user} bookCount={bookCount} />
+        <MoreBooksLink side={side} />
       </View>
     </View>
   );

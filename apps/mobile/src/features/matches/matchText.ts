@@ -1,19 +1,17 @@
 import type { MatchKind } from '@/api/generated';
-import type { BadgeTone } from '@/components/Badge';
+import type { BadgeProps } from '@/components/Badge';
 
 interface MatchText {
-  badgeLabel: string;
-  badgeTone: BadgeTone;
+  badge: BadgeProps;
   actionLabel: string;
 }
 
 export const MATCH_TEXTS: Record<MatchKind, MatchText> = {
-  mutual: { badgeLabel: 'Mutual', badgeTone: 'accent', actionLabel: 'Propose swap' },
-  gift: { badgeLabel: 'Gift', badgeTone: 'success', actionLabel: 'Ask as a gift' },
-  exchange_offer: { badgeLabel: 'For a swap', badgeTone: 'info', actionLabel: 'Propose swap' },
+  mutual: { badge: { label: 'Mutual', tone: 'accent' }, actionLabel: 'Propose swap' },
+  gift: { badge: { label: 'Gift', tone: 'success' }, actionLabel: 'Ask as a gift' },
+  exchange_offer: { badge: { label: 'For a swap', tone: 'info' }, actionLabel: 'Propose swap' },
   wants_my_book: {
-    badgeLabel: 'Wants yours',
-    badgeTone: 'warning',
+    badge: { label: 'Wants yours', tone: 'warning' },
     actionLabel: 'Offer your book',
   },
 };

@@ -1,14 +1,14 @@
 import { useCallback } from 'react';
 
 import { isNotFoundError } from '@/api/errors';
-import { getErrorText } from '@/api/errorText';
 import { useDismissMatch, useRestoreMatch } from '@/api/hooks/matches';
+import { showErrorToast } from '@/api/showErrorToast';
 import { showToast } from '@/components/toast';
 
 function showFailure(error: unknown): void {
   // A match that no longer exists disappears with the refetch, which is what the user asked for.
   if (!isNotFoundError(error)) {
-    showToast(getErrorText(error), { tone: 'danger' });
+    showErrorToast(error);
   }
 }
 

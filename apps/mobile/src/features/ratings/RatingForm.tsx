@@ -1,12 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { applyServerErrors } from '@/api/formErrors';
 import type { Exchange } from '@/api/generated';
 import { useConversation } from '@/api/hooks/conversations';
 import { useCreateRating } from '@/api/hooks/ratings';
+import { useServerForm } from '@/api/useServerForm';
 import { useCurrentUserId } from '@/auth/sessionStore';
 import { CoverFan } from '@/components/CoverFan';
 import { FormFooter } from '@/components/FormFooter';
@@ -15,72 +14,63 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { StarInput } from '@/components/StarInput';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
+import { useCompactWindow } from '@/components/useCompactWindow';
 import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
 import { getCoverSource } from '@/features/books/bookText';
 import { getPeerName } from '@/features/chat/chatText';
 import { listExchangeItems } from '@/features/exchanges/exchangeRules';
 import { getExchangeNoun } from '@/features/exchanges/exchangeText';
-import { countCharacters } from '@/lib/text';
+import { buildTextSchema } from '@/lib/buildTextSchema';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
 const MAX_COMMENT_LENGTH = 300;
+const LONG_QUESTION_LENGTH = 32;
 const STAR_DESCRIPTIONS = ['Tap a star', 'Bad', 'Not great', 'Fine', 'Very good', 'Excellent'];
 
 const ratingSchema = z.object({
   stars: z.number().min(1, 'Choose from 1 to 5 stars.'),
-  comment: z
-    .string()
-    .refine(
-      (comment) => countCharacters(comment) <= MAX_COMMENT_LENGTH,
-      `Use at most ${MAX_COMMENT_LENGTH} characters.`,
-    ),
+  comment: buildTextSchema(MAX_COMMENT_LENGTH),
 });
 
 export function RatingForm({ exchange }: { exchange: Exchange }) {
   const { colors } = useTheme();
+  const { isShort } = useCompactWindow();
   const books = listExchangeItems(exchange, useCurrentUserId()).map(({ book }) => book);
   const peer = useConversation(exchange.conversation_id).data?.peer;
   const ratingMutation = useCreateRating(exchange);
-  const form = useForm({
-    resolver: zodResolver(ratingSchema),
+  const { form, ...submission } = useServerForm({
+    schema: ratingSchema,
     defaultValues: { stars: 0, comment: '' },
+    onSubmit: sendRating,
   });
-  const { dirtyFields, errors, isSubmitting } = form.formState;
-  const { leaveScreen } = useUnsavedChangesGuard(dirtyFields.comment === true);
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.dirtyFields.comment === true);
+  const question = peer ? `How did it go\nwith ${getPeerName(peer)}?` : 'How did it go?';
 
-  const sendRating = form.handleSubmit(async (rating) => {
-    try {
-      await ratingMutation.mutateAsync(rating);
-    } catch (error) {
-      applyServerErrors(error, form);
-      return;
-    }
+  async function sendRating(rating: z.infer<typeof ratingSchema>) {
+    await ratingMutation.mutateAsync(rating);
     showToast('Rating sent');
     leaveScreen();
-  });
+  }
 
   return (
     <ScreenLayout
       variant="modal"
       isScrollable
       backdropColor={colors.accentBackdrop}
-      footer={
-        <FormFooter
-          submitLabel="Send rating"
-          submit={() => void sendRating()}
-          isSubmitting={isSubmitting}
-          formError={errors.root?.server?.message}
-        />
-      }
+      footer={<FormFooter submitLabel="Send rating" {...submission} />}
     >
-      <CoverFan covers={books.map(getCoverSource).reverse()} width={110} />
+      <CoverFan covers={books.map(getCoverSource).reverse()} width={isShort ? 64 : 110} />
       <View style={styles.section}>
         <Text variant="label" color="successText">
           {getExchangeNoun(exchange)} completed
         </Text>
-        <Text variant="title" align="center" style={styles.question}>
-          {peer ? `How did it go\nwith ${getPeerName(peer)}?` : 'How did it go?'}
+        <Text
+          variant={isShort || question.length > LONG_QUESTION_LENGTH ? 'heading' : 'title'}
+          align="center"
+          style={styles.question}
+        >
+          {question}
         </Text>
       </View>
       <Controller

@@ -1,6 +1,6 @@
 import { useConversation, useConversationId } from '@/api/hooks/conversations';
 import { ChatContent } from '@/features/chat/ChatContent';
-import { ChatSkeleton } from '@/features/chat/ChatSkeleton';
+import { ChatScreenSkeleton } from '@/features/chat/ChatScreenSkeleton';
 import { QueryScreen } from '@/features/chat/QueryScreen';
 import type { ProposalPrefill } from '@/features/exchanges/proposals/proposalDraft';
 import type { RootScreenProps } from '@/navigation/types';
@@ -15,7 +15,11 @@ export function ChatScreen({ route: { params } }: RootScreenProps<'Chat'>) {
 
 function ChatByUserId({ userId, prefill }: { userId: string; prefill?: ProposalPrefill }) {
   return (
-    <QueryScreen query={useConversationId(userId)} variant="pushed" loadingView={<ChatSkeleton />}>
+    <QueryScreen
+      query={useConversationId(userId)}
+      variant="pushed"
+      loadingView={<ChatScreenSkeleton />}
+    >
       {(conversationId) => <ChatById conversationId={conversationId} prefill={prefill} />}
     </QueryScreen>
   );
@@ -32,7 +36,7 @@ function ChatById({
     <QueryScreen
       query={useConversation(conversationId)}
       variant="pushed"
-      loadingView={<ChatSkeleton />}
+      loadingView={<ChatScreenSkeleton />}
     >
       {(conversation) => (
         <ChatContent key={conversation.id} conversation={conversation} prefill={prefill} />

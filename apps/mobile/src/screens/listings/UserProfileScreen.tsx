@@ -14,8 +14,10 @@ import { getFirstName } from '@/lib/text';
 import { buildDeepLink } from '@/navigation/deepLink';
 import type { RootScreenProps } from '@/navigation/types';
 
+const LONG_NAME_LENGTH = 16;
+
 export function UserProfileScreen({ navigation, route }: RootScreenProps<'UserProfile'>) {
-  const { userId } = route.params;
+  const { userId, tab = 'offered' } = route.params;
   const profileQuery = useUserProfile(userId);
   const isOwnProfile = useCurrentUserId() === userId;
   const profile = profileQuery.data;
@@ -36,6 +38,7 @@ export function UserProfileScreen({ navigation, route }: RootScreenProps<'UserPr
   }
 
   const name = profile.user.display_name;
+  const firstName = getFirstName(name);
   return (
     <ScreenLayout
       variant="pushed"
@@ -51,14 +54,14 @@ export function UserProfileScreen({ navigation, route }: RootScreenProps<'UserPr
       footer={
         !isOwnProfile && (
           <Button
-            label={`Message ${getFirstName(name)}`}
+            label={firstName.length > LONG_NAME_LENGTH ? 'Message' : `Message ${firstName}`}
             icon={MessageCircle}
             onPress={() => navigation.navigate('Chat', { userId })}
           />
         )
       }
     >
-      <UserProfileContent key={userId} profile={profile} />
+      <UserProfileContent key={userId} profile={profile} initialTab={tab} />
     </ScreenLayout>
   );
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { socketServer } from '@tests/fakes/socketServer';
 import { buildCard, buildExchange, CONVERSATION_ID, MEETING, PEER_ID } from '@tests/fixtures/chat';
+import { CURRENT_USER_ID } from '@tests/fixtures/users';
 import { pressButton, pressByRole } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
 import { getCurrentRoute } from '@tests/support/render';
@@ -52,6 +53,12 @@ test('an action says that it needs a connection', async () => {
   await pressButton('Accept');
 
   expect(await screen.findByText(/Try again when you have a connection/)).toBeOnTheScreen();
+});
+
+test('the user who marked completion first is told whose confirmation is missing', async () => {
+  await openExchange({ state: 'completed_one', completed_by: [CURRENT_USER_ID] });
+
+  expect(await screen.findByText('Waiting for Ana to confirm.')).toBeOnTheScreen();
 });
 
 test('a cancellation shows its reason', async () => {

@@ -133,6 +133,33 @@ describe('a refused message', () => {
   });
 });
 
+describe('a closed chat', () => {
+  test('offers only Discard for a refused message, and gives the reason once', async () => {
+    const { chat, restart } = await openChat();
+    socketServer.handle('message:send', () => ({
+      error: { code: 'conversation_closed', message: '' },
+    }));
+    await sendText('Hello?');
+    await screen.findByRole('button', { name: 'Retry' });
+
+    chat.conversation = buildConversation({ status: 'closed' });
+    await restart();
+    await layOutTimeline();
+
+    expect(await screen.findByText('Not sent.')).toBeOnTheScreen();
+    expect(screen.getAllByText(/You can no longer message/)).toHaveLength(1);
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  test('with no messages does not invite one', async () => {
+    mockChat({ conversation: buildConversation({ status: 'closed' }) });
+
+    await renderChat();
+
+    expect(await screen.findByText('No messages')).toBeOnTheScreen();
+  });
+});
+
 test('a live message after a gap of several pages brings the missing ones', async () => {
   const { chat } = await openChat({ pageSize: 3 });
   chat.messages = buildMessages(10);

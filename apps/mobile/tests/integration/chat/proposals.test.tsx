@@ -26,7 +26,7 @@ test('a chat opened from a match proposes its swap in one press', async () => {
   const requests = mockProposals();
   await renderChat({
     userId: PEER_ID,
-    proposal: { myItemId: ownItem.id, theirItemId: peerItem.id },
+    proposal: { ownItemId: ownItem.id, peerItemId: peerItem.id },
   });
   await screen.findByText('The Great Gatsby for Middlemarch');
 
@@ -38,9 +38,24 @@ test('a chat opened from a match proposes its swap in one press', async () => {
   ]);
 });
 
+test('a chat opened from a gift match asks for a book in mode either in one press', async () => {
+  const requests = mockProposals();
+  mockApi('get', '/listings/:id', { listing: { ...peerItem, mode: 'either' } });
+  await renderChat({
+    userId: PEER_ID,
+    proposal: { peerItemId: peerItem.id, kind: 'requested_gift' },
+  });
+
+  await pressButton('Ask as a gift');
+
+  await waitFor(() =>
+    expect(requests[0]?.body).toMatchObject({ give_item_id: peerItem.id, return_item_id: null }),
+  );
+});
+
 test("a chat opened from a listing asks only for the user's own book", async () => {
   const requests = mockProposals();
-  await renderChat({ userId: PEER_ID, proposal: { theirItemId: peerItem.id } });
+  await renderChat({ userId: PEER_ID, proposal: { peerItemId: peerItem.id } });
 
   await pressButton('Make a proposal');
   await pressByRole('radio', /Middlemarch/);

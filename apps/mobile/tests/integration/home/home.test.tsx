@@ -58,28 +58,31 @@ describe('Home', () => {
   });
 
   test.each([
-    [buildMatch(), 'Propose swap'],
-    [buildMatch({ kind: 'gift', my_item: null }), 'Ask as a gift'],
-    [buildMatch({ kind: 'exchange_offer', my_item: null }), 'Propose swap'],
-    [buildMatch({ kind: 'wants_my_book', their_item: null }), 'Offer your book'],
-  ])('match %# opens a chat with its items as the proposal', async (match, actionLabel) => {
+    [buildMatch(), 'Propose swap', undefined],
+    [buildMatch({ kind: 'gift', my_item: null }), 'Ask as a gift', 'requested_gift'],
+    [buildMatch({ kind: 'exchange_offer', my_item: null }), 'Propose swap', undefined],
+    [buildMatch({ kind: 'wants_my_book', their_item: null }), 'Offer your book', undefined],
+  ])('match %# opens a chat with its items as the proposal', async (match, actionLabel, kind) => {
     const { onNavigate } = await renderHome(match);
 
     await pressButton(actionLabel);
 
     expect(onNavigate).toHaveBeenCalledWith('Chat', {
       userId: match.user.id,
-      proposal: { myItemId: match.my_item?.id, theirItemId: match.their_item?.id },
+      proposal: { ownItemId: match.my_item?.id, peerItemId: match.their_item?.id, kind },
     });
   });
 
-  test('links further matching books to the profile', async () => {
-    const match = buildMatch({ their_book_count: 3 });
+  test.each([
+    [{ their_book_count: 3 }, 'offered'],
+    [{ my_book_count: 3 }, 'wanted'],
+  ])('the link for %j opens the %s tab of the profile', async (counts, tab) => {
+    const match = buildMatch(counts);
     const { onNavigate } = await renderHome(match);
 
     await userEvent.press(await screen.findByText('+2 more'));
 
-    expect(onNavigate).toHaveBeenCalledWith('UserProfile', { userId: match.user.id });
+    expect(onNavigate).toHaveBeenCalledWith('UserProfile', { userId: match.user.id, tab });
   });
 
   test('names only a language that the viewer does not read', async () => {
@@ -120,6 +123,17 @@ describe('Home', () => {
     await restart();
 
     expect(screen.getByText('Ana Ruiz')).toBeOnTheScreen();
+  });
+
+  test('loads the nearby count too after Retry', async () => {
+    mockApi('get', '/matches', respondWithError(400, 'malformed_request'));
+    await renderScreen(HomeScreen);
+    await screen.findByRole('button', { name: 'Retry' });
+
+    mockApi('get', '/search/nearby-count', { count: 214, is_capped: false });
+    await pressButton('Retry');
+
+    expect(await screen.findByText('214 books near you')).toBeOnTheScreen();
   });
 
   test('loads matches after Retry', async () => {

@@ -55,8 +55,8 @@ test.each([
 });
 
 test.each([
-  ['an available listing', {}, { theirItemId: listing.id, myItemId: ownOffer.id }],
-  ['a gift', { mode: 'give' }, { theirItemId: listing.id }],
+  ['an available listing', {}, { peerItemId: listing.id, ownItemId: ownOffer.id }],
+  ['a gift', { mode: 'give' }, { peerItemId: listing.id }],
   ['a reserved listing', { status: 'reserved' }, undefined],
 ])('Message owner passes the proposal for %s', async (_, fields, proposal) => {
   const { onNavigate } = await renderListing(

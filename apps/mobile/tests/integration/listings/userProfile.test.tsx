@@ -59,8 +59,16 @@ test('a wanted book that the viewer offers opens a proposal', async () => {
 
   expect(onNavigate).toHaveBeenCalledWith('Chat', {
     userId: user.id,
-    proposal: { myItemId: ownOffer.id },
+    proposal: { ownItemId: ownOffer.id },
   });
+});
+
+test('the tab param selects the first tab shown', async () => {
+  mockApi('get', '/users/:id', profile);
+
+  await renderScreen(UserProfileScreen, { params: { userId: user.id, tab: 'wanted' } });
+
+  expect(await screen.findByRole('tab', { name: /Wanted/, selected: true })).toBeOnTheScreen();
 });
 
 test('the Ratings tab lists received ratings', async () => {

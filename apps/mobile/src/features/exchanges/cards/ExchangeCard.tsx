@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CardPayload, Exchange, Message, Peer } from '@/api/generated';
 import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
 import { getPeerName, getSenderName } from '@/features/chat/chatText';
 import { spacing } from '@/theme/metrics';
 
 import { ExchangeButtons } from '../ExchangeButtons';
-import { isExchangeAgreed } from '../exchangeRules';
+import { isAwaitingPeer, isExchangeAgreed } from '../exchangeRules';
 import { MeetingSummary } from '../meetings/MeetingSummary';
 import { CompletionCard } from './CompletionCard';
 import { ProposalCard } from './ProposalCard';
@@ -49,6 +50,11 @@ function renderContent({ message, payload, exchange, peer, isLatestMeeting }: Ex
   return (
     <>
       {line}
+      {payload.state === 'completed_one' && isAwaitingPeer(exchange, peer.id) && (
+        <Text variant="caption" align="center">
+          Waiting for {getPeerName(peer)} to confirm.
+        </Text>
+      )}
       {buttons}
     </>
   );

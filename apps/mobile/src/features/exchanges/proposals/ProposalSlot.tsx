@@ -38,7 +38,7 @@ export function ProposalSlot({ label, item, isSelected, onPress }: ProposalSlotP
           {label}
         </Text>
         <Text variant="control" color={item ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
-          {item?.book.title ?? 'Choose a book'}
+          {item?.book.title ?? 'Choose'}
         </Text>
       </View>
     </Touchable>

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getErrorText } from '@/api/errorText';
 import type { Exchange } from '@/api/generated';
@@ -14,6 +15,7 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useCompactWindow } from '@/components/useCompactWindow';
 import { useNotificationPermissionPrompt } from '@/push/useNotificationPermissionPrompt';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/metrics';
 
@@ -29,7 +31,7 @@ interface SuggestedProposalProps {
 }
 
 function isProposed(prefill: ProposalPrefill, exchanges: Exchange[]): boolean {
-  const itemId = prefill.theirItemId ?? prefill.myItemId;
+  const itemId = prefill.peerItemId ?? prefill.ownItemId;
   return exchanges
     .filter(isExchangeOpen)
     .some((exchange) => exchange.give_item_id === itemId || exchange.return_item_id === itemId);
@@ -42,22 +44,30 @@ export function SuggestedProposal({ conversationId, prefill, exchanges }: Sugges
   const proposalMutation = useProposeExchange();
   const ownItemsQuery = useStoredLibraryItems('offered');
   const listingQuery = useQuery({
-    ...getListingOptions({ path: { item_id: prefill.theirItemId ?? '' } }),
-    enabled: prefill.theirItemId !== undefined,
+    ...getListingOptions({ path: { item_id: prefill.peerItemId ?? '' } }),
+    enabled: prefill.peerItemId !== undefined,
   });
   const [isDismissed, setIsDismissed] = useState(false);
+  const { isShort } = useCompactWindow();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   if (!isDismissed && isProposed(prefill, exchanges)) {
     setIsDismissed(true);
   }
-  const ownItem = ownItemsQuery.data?.find(({ id }) => id === prefill.myItemId);
+  const ownItem = ownItemsQuery.data?.find(({ id }) => id === prefill.ownItemId);
   const peerItem = listingQuery.data?.listing;
   const items = [peerItem, ownItem].filter((item) => item !== undefined);
   if (isDismissed || items.length === 0 || ownItemsQuery.isLoading || listingQuery.isLoading) {
     return null;
   }
+  // On a small phone, this card and the keyboard would leave no room for the messages.
+  if (isShort && isKeyboardVisible) {
+    return null;
+  }
 
-  const draft = suggestDraft(ownItem, peerItem);
+  const draft = prefill.kind
+    ? { kind: prefill.kind, ownItem, peerItem }
+    : suggestDraft(ownItem, peerItem);
   const request = buildProposalRequest(conversationId, draft);
   const openEditor = () => navigation.navigate('Proposal', { conversationId, draft });
   const sendProposal = () =>

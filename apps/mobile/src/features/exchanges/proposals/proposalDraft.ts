@@ -2,8 +2,10 @@ import type { ExchangeKind, ItemSummary, ProposalRequest } from '@/api/generated
 
 /** The items that a match or a listing hands to the chat. */
 export interface ProposalPrefill {
-  myItemId?: string;
-  theirItemId?: string;
+  ownItemId?: string;
+  peerItemId?: string;
+  /** Defaults to the kind that the items' modes suggest. */
+  kind?: ExchangeKind;
 }
 
 export type ProposalSide = 'peerItem' | 'ownItem';
