@@ -21,7 +21,6 @@ interface ComposerProps {
   initialText?: string;
   onTextChange?: (text: string) => void;
   leading?: ReactNode;
-  isDisabled?: boolean;
 }
 
 /** Holds the draft itself, so that typing re-renders nothing else on the screen. */
@@ -32,13 +31,12 @@ export function Composer({
   initialText = '',
   onTextChange,
   leading,
-  isDisabled,
 }: ComposerProps) {
   const styles = useStyles();
   const [draft, setDraft] = useState(initialText);
   const text = draft.trim();
   const characterCount = countCharacters(text);
-  const canSend = !isDisabled && characterCount > 0 && characterCount <= maxLength;
+  const canSend = characterCount > 0 && characterCount <= maxLength;
 
   const reportDraft = useEffectEvent((nextDraft: string) => onTextChange?.(nextDraft));
   useEffect(() => {
@@ -68,7 +66,6 @@ export function Composer({
             multiline
             aria-label={placeholder}
             placeholder={placeholder}
-            readOnly={isDisabled}
             value={draft}
             onChangeText={setDraft}
             style={[StyleSheet.absoluteFill, styles.text, styles.input]}

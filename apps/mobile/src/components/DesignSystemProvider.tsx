@@ -6,7 +6,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { ConfirmationOutlet } from './ConfirmationOutlet';
 import { ErrorMessageContext, type GetErrorMessage } from './ErrorMessageContext';
-import { useOpenSheetStore } from './openSheetStore';
+import { useHasOpenSheet } from './openSheetStore';
 import { ToastOutlet } from './ToastOutlet';
 
 interface DesignSystemProviderProps {
@@ -17,7 +17,7 @@ interface DesignSystemProviderProps {
 /** Sheets render here, so every context that their content uses must be above this provider. */
 export function DesignSystemProvider({ getErrorMessage, children }: DesignSystemProviderProps) {
   const { scheme } = useTheme();
-  const hasOpenSheet = useOpenSheetStore((state) => state.openSheetCount > 0);
+  const hasOpenSheet = useHasOpenSheet();
 
   return (
     <ErrorMessageContext value={getErrorMessage}>

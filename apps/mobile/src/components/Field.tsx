@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 
 import { Text } from './Text';
 
-interface FieldProps {
+interface FieldProps extends Pick<ViewProps, 'onLayout'> {
   label?: string;
   hint?: string;
   error?: string;
@@ -13,9 +13,9 @@ interface FieldProps {
   children: ReactNode;
 }
 
-export function Field({ label, hint, error, counter, children }: FieldProps) {
+export function Field({ label, hint, error, counter, onLayout, children }: FieldProps) {
   return (
-    <View style={styles.field}>
+    <View onLayout={onLayout} style={styles.field}>
       {label ? <Text variant="control">{label}</Text> : null}
       {children}
       {error || hint || counter ? (

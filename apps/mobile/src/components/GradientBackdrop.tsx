@@ -4,21 +4,17 @@ import { VerticalFade } from './VerticalFade';
 
 // Low enough that text keeps its contrast over every palette's backdrop.
 const TOP_OPACITY = { dark: 0.42, light: 0.22 };
+const HEIGHT = 380;
 
-interface GradientBackdropProps {
-  color?: string;
-  height?: number;
-}
-
-export function GradientBackdrop({ color, height = 380 }: GradientBackdropProps) {
-  const { scheme, colors } = useTheme();
+export function GradientBackdrop({ color }: { color: string }) {
+  const { scheme } = useTheme();
 
   return (
     <VerticalFade
-      color={color ?? colors.accentBackdrop}
+      color={color}
       topOpacity={TOP_OPACITY[scheme]}
       bottomOpacity={0}
-      style={{ top: 0, height }}
+      style={{ top: 0, height: HEIGHT }}
     />
   );
 }

@@ -8,6 +8,7 @@ import { SkeletonGroup } from './SkeletonGroup';
 const LEADING_SHAPES = {
   cover: { width: coverWidths.row, height: coverWidths.row * 1.5, radius: 5 },
   avatar: { width: 48, height: 48, radius: radii.pill },
+  tile: { width: 68, height: 68, radius: radii.lg },
 };
 
 interface ListSkeletonProps {

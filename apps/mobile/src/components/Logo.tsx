@@ -6,12 +6,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { Text } from './Text';
 
-interface LogoProps {
-  size?: number;
-  hasWordmark?: boolean;
-}
-
-export function Logo({ size = 40, hasWordmark = false }: LogoProps) {
+export function Logo({ size = 40 }: { size?: number }) {
   const { colors } = useTheme();
 
   return (
@@ -25,11 +20,10 @@ export function Logo({ size = 40, hasWordmark = false }: LogoProps) {
           <Rect x={8} y={37} width={32} height={2.5} rx={1.25} />
         </G>
       </Svg>
-      {hasWordmark && (
-        <Text variant="heading" role="none">
-          Shelfhop
-        </Text>
-      )}
+
+      <Text variant="heading" role="none">
+        Shelfhop
+      </Text>
     </View>
   );
 }

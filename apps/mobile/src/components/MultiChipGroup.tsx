@@ -8,7 +8,6 @@ interface MultiChipGroupProps<Value extends string | number> {
   options: readonly ChipOption<Value>[];
   values: readonly Value[];
   onChange: (values: Value[]) => void;
-  isScrollable?: boolean;
 }
 
 export function MultiChipGroup<Value extends string | number>({
@@ -16,10 +15,9 @@ export function MultiChipGroup<Value extends string | number>({
   options,
   values,
   onChange,
-  isScrollable,
 }: MultiChipGroupProps<Value>) {
   return (
-    <ChipRow role="group" aria-label={label} isScrollable={isScrollable}>
+    <ChipRow role="group" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option.value}

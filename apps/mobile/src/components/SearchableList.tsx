@@ -15,6 +15,11 @@ interface SearchableListProps<Item> {
   searchItems: (query: string) => readonly Item[];
   keyExtractor: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
+  renderEmptyView?: (query: string) => ReactElement;
+}
+
+function renderNothingFound() {
+  return <EmptyState icon={SearchX} title="Nothing found" message="Check the spelling." />;
 }
 
 /** A search field over a list that is filtered on the device. Fills its parent. */
@@ -23,6 +28,7 @@ export function SearchableList<Item>({
   searchItems,
   keyExtractor,
   renderItem,
+  renderEmptyView = renderNothingFound,
 }: SearchableListProps<Item>) {
   const paddingBottom = useBottomPadding();
   const [query, setQuery] = useState('');
@@ -43,9 +49,7 @@ export function SearchableList<Item>({
         keyExtractor={keyExtractor}
         renderItem={({ item }) => renderItem(item)}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <EmptyState icon={SearchX} title="Nothing found" message="Check the spelling." />
-        }
+        ListEmptyComponent={renderEmptyView(query)}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => Keyboard.dismiss()}
         contentContainerStyle={{ paddingBottom, paddingHorizontal: spacing.gutter }}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { formatNumber } from '@/lib/text';
 import { createStyles } from '@/theme/createStyles';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/theme/metrics';
 
@@ -9,6 +10,9 @@ import { SelectionIndicator } from './SelectionIndicator';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useCompactWindow } from './useCompactWindow';
+
+// With more digits in all, counts do not fit beside their labels and move below them.
+const MAX_INLINE_DIGIT_COUNT = 7;
 
 export interface SegmentOption<Value extends string> {
   value: Value;
@@ -37,6 +41,8 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   const { isNarrow } = useCompactWindow();
   const isTabList = role === 'tab';
+  const digitCount = options.map(({ count }) => count ?? '').join('').length;
+  const isStacked = digitCount > (isNarrow ? 0 : MAX_INLINE_DIGIT_COUNT);
 
   return (
     <View
@@ -54,16 +60,20 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isStacked && styles.stackedSegment]}
           >
             <SelectionIndicator isSelected={isSelected} style={styles.indicator} />
             {option.icon && <Icon icon={option.icon} size={15} color={color} />}
-            <Text variant="control" color={color} style={isNarrow && styles.compactLabel}>
+            <Text
+              variant="control"
+              color={color}
+              style={(isNarrow || isStacked) && styles.compactLabel}
+            >
               {option.label}
             </Text>
             {option.count !== undefined && (
               <Text variant="mono" color={color} style={styles.count}>
-                {option.count}
+                {formatNumber(option.count)}
               </Text>
             )}
           </Touchable>
@@ -93,12 +103,13 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     gap: 5,
   },
+  stackedSegment: { flexDirection: 'column', gap: 0 },
   indicator: {
     top: spacing.xs,
     bottom: spacing.xs,
     borderRadius: 9,
     backgroundColor: colors.accent,
   },
-  compactLabel: { fontSize: 12 },
-  count: { fontSize: 11 },
+  compactLabel: { fontSize: 12, lineHeight: 15 },
+  count: { fontSize: 11, lineHeight: 14 },
 }));

@@ -11,11 +11,18 @@ import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 export function Sheet(props: SheetPanelProps) {
   const [isMounted, setIsMounted] = useState(props.isOpen);
   // The portal host renders its nodes without keys, so one sheet could inherit another's state.
-  const panelKey = useId();
+  const sheetId = useId();
+  // Each opening has its own panel: a reused one would report the end of its previous closing.
+  const [openCount, setOpenCount] = useState(0);
+  const [wasOpen, setWasOpen] = useState(props.isOpen);
   const isClosing = isMounted && !props.isOpen;
 
-  if (props.isOpen && !isMounted) {
-    setIsMounted(true);
+  if (props.isOpen !== wasOpen) {
+    setWasOpen(props.isOpen);
+    if (props.isOpen) {
+      setIsMounted(true);
+      setOpenCount(openCount + 1);
+    }
   }
 
   useEffect(() => (props.isOpen ? registerOpenSheet() : undefined), [props.isOpen]);
@@ -39,7 +46,7 @@ export function Sheet(props: SheetPanelProps) {
 
   return isMounted ? (
     <Portal>
-      <SheetPanel key={panelKey} {...props} />
+      <SheetPanel key={`${sheetId}:${openCount}`} {...props} />
     </Portal>
   ) : null;
 }

@@ -5,12 +5,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '@/theme/metrics';
 
 import { IsInSheetContext } from './BaseTextInput';
+import { Divider } from './Divider';
 import { Text } from './Text';
 import { HasFooterContext, useBottomBarOffset } from './useBottomPadding';
 
 export interface SheetContentProps {
   title: string;
-  isTitleHidden?: boolean;
   /** `content` fits and scrolls its children; `full` is a fixed area for a list or a map. */
   size?: 'content' | 'full';
   footer?: ReactNode;
@@ -19,7 +19,6 @@ export interface SheetContentProps {
 
 function SheetBody({
   title,
-  isTitleHidden = false,
   size = 'content',
   footer,
   children,
@@ -27,7 +26,7 @@ function SheetBody({
   const paddingBottom = useBottomBarOffset() + spacing.xs;
   // The sheet has no height before its first layout, and an unbounded list would mount every row.
   const maxHeight = useWindowDimensions().height;
-  const heading = isTitleHidden ? null : (
+  const heading = (
     <Text variant="subheading" role="heading" numberOfLines={3}>
       {title}
     </Text>
@@ -37,12 +36,15 @@ function SheetBody({
     <IsInSheetContext value>
       {size === 'full' ? (
         <View style={[styles.fill, { maxHeight }]}>
-          {heading && <View style={styles.fixedHeading}>{heading}</View>}
+          <View style={styles.fixedHeading}>{heading}</View>
           <HasFooterContext value={Boolean(footer)}>
             <View style={styles.fill}>{children}</View>
           </HasFooterContext>
           {footer ? (
-            <View style={[styles.footer, styles.fixedFooter, { paddingBottom }]}>{footer}</View>
+            <>
+              <Divider />
+              <View style={[styles.footer, styles.fixedFooter, { paddingBottom }]}>{footer}</View>
+            </>
           ) : null}
         </View>
       ) : (

@@ -5,18 +5,13 @@ import { Icon } from './Icon';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
 
-interface StarsProps {
-  value: number;
-  size?: number;
-}
-
-export function Stars({ value, size = 14 }: StarsProps) {
+export function Stars({ value }: { value: number }) {
   return (
     <View accessible role="img" aria-label={`${value} of 5 stars`} style={styles.row}>
       {STAR_VALUES.map((starValue) => {
         const isFilled = starValue <= Math.round(value);
         const color = isFilled ? 'gold' : 'textSecondary';
-        return <Icon key={starValue} icon={Star} size={size} color={color} isFilled={isFilled} />;
+        return <Icon key={starValue} icon={Star} size={14} color={color} isFilled={isFilled} />;
       })}
     </View>
   );

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createStyles } from '@/theme/createStyles';
-import { DISABLED_OPACITY, durations, radii } from '@/theme/metrics';
+import { durations, radii } from '@/theme/metrics';
 
 import { ListRowContent, type ListRowContentProps } from './ListRowContent';
 import { Touchable } from './Touchable';
@@ -12,11 +12,10 @@ const THUMB_TRAVEL = 18;
 interface SwitchRowProps extends Pick<ListRowContentProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the switch, which gives it a full-size touch target. */
-export function SwitchRow({ value, onChange, isDisabled, ...contentProps }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durations.fast }) }],
@@ -28,13 +27,12 @@ export function SwitchRow({ value, onChange, isDisabled, ...contentProps }: Swit
       aria-label={contentProps.title}
       accessibilityHint={contentProps.subtitle}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onChange(!value)}
     >
       <ListRowContent
         {...contentProps}
         trailing={
-          <View style={[styles.track, value && styles.checkedTrack, isDisabled && styles.disabled]}>
+          <View style={[styles.track, value && styles.checkedTrack]}>
             <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbStyle]} />
           </View>
         }
@@ -46,7 +44,6 @@ export function SwitchRow({ value, onChange, isDisabled, ...contentProps }: Swit
 const useStyles = createStyles((colors) => ({
   track: { width: 46, padding: 3, borderRadius: radii.pill, backgroundColor: colors.outline },
   checkedTrack: { backgroundColor: colors.accent },
-  disabled: { opacity: DISABLED_OPACITY },
   thumb: { width: 22, height: 22, borderRadius: radii.pill, backgroundColor: colors.textSecondary },
   checkedThumb: { backgroundColor: colors.onAccent },
 }));

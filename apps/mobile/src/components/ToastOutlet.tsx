@@ -2,12 +2,14 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme/createStyles';
 import { durations, radii, spacing, TAB_BAR_HEIGHT } from '@/theme/metrics';
 
 import { STATUS_ICONS } from './Banner';
 import { Icon } from './Icon';
+import { useHasOpenSheet } from './openSheetStore';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 import { hideToast, useToastStore } from './toast';
@@ -21,6 +23,9 @@ export function ToastOutlet() {
   const toast = useToastStore((state) => state.toast);
   // A footer is about as tall as the tab bar, so one offset clears both.
   const bottom = useBottomBarOffset() + TAB_BAR_HEIGHT + spacing.md;
+  const top = useSafeAreaInsets().top + spacing.md;
+  // At the bottom, a toast would hide a sheet's buttons and pass taps through to them.
+  const isAtTop = useHasOpenSheet();
 
   useEffect(() => {
     if (!toast) {
@@ -39,7 +44,10 @@ export function ToastOutlet() {
   const { message, tone, action } = toast;
 
   return (
-    <KeyboardStickyView style={[styles.host, { bottom }, !action && styles.passThrough]}>
+    <KeyboardStickyView
+      enabled={!isAtTop}
+      style={[styles.host, isAtTop ? { top } : { bottom }, !action && styles.passThrough]}
+    >
       <Animated.View key={message} entering={FadeInDown.duration(durations.normal)}>
         <View role="status" style={styles.toast}>
           <Icon icon={STATUS_ICONS[tone]} size={18} color={`${tone}Text`} />

@@ -1,6 +1,10 @@
 import { create } from 'zustand';
 
-export const useOpenSheetStore = create(() => ({ openSheetCount: 0 }));
+const useOpenSheetStore = create(() => ({ openSheetCount: 0 }));
+
+export function useHasOpenSheet(): boolean {
+  return useOpenSheetStore((state) => state.openSheetCount > 0);
+}
 
 /** Counts a sheet as open until the returned function is called. */
 export function registerOpenSheet(): () => void {

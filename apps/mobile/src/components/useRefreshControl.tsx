@@ -16,7 +16,7 @@ export function useRefreshControl(
     return undefined;
   }
 
-  const refresh = () => {
+  const handleRefresh = () => {
     setIsRefreshing(true);
     void onRefresh().finally(() => setIsRefreshing(false));
   };
@@ -25,7 +25,7 @@ export function useRefreshControl(
     <RefreshControl
       // An offline refetch is paused until the connection returns.
       refreshing={isRefreshing && isOnline}
-      onRefresh={refresh}
+      onRefresh={handleRefresh}
       tintColor={colors.textSecondary}
       colors={[colors.accentText]}
       progressBackgroundColor={colors.raised}

@@ -1,14 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 
 import { ActionSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
 import { requestConfirmation } from '@/components/confirmation';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/toast';
+import { ToastOutlet } from '@/components/ToastOutlet';
 import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
-import { pressButton } from '@tests/support/controls';
+import { pressButton, typeText } from '@tests/support/controls';
 import { getCurrentRoute, renderComponent, renderScreen } from '@tests/support/render';
 
 function OpenActionSheet({ onEdit = () => {} }) {
@@ -34,6 +37,28 @@ test('an action sheet runs the chosen action and closes', async () => {
 
   expect(onEdit).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Emma')).not.toBeOnTheScreen();
+});
+
+test('a sheet that reopens while it is closing starts with new content', async () => {
+  function NoteSheet() {
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+      <>
+        <Button label="Open" onPress={() => setIsOpen(true)} />
+        <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="New note">
+          <TextField label="Note" />
+        </Sheet>
+      </>
+    );
+  }
+  await renderComponent(<NoteSheet />);
+  await pressButton('Open');
+  await typeText('Note', 'Draft');
+
+  await pressButton('Dismiss');
+  await pressButton('Open');
+
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('');
 });
 
 test('an open sheet hides the screen behind it from TalkBack', async () => {
@@ -104,6 +129,15 @@ test("a toast's action runs and hides the toast", async () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Match hidden')).not.toBeOnTheScreen();
+});
+
+test("a toast moves to the top, clear of an open sheet's buttons", async () => {
+  await renderComponent(<OpenActionSheet />);
+
+  act(() => showToast('Saved'));
+
+  const { style } = screen.UNSAFE_getByType(ToastOutlet).findByProps({ enabled: false }).props;
+  expect(StyleSheet.flatten(style)).toHaveProperty('top');
 });
 
 describe('a form with unsaved changes', () => {
