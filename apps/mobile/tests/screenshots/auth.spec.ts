@@ -26,6 +26,32 @@ test('sign-in and password reset', async ({ openApp }) => {
   await captureState(page, 'password-reset');
 });
 
+test('a server without phone sign-in', async ({ openApp }) => {
+  const page = await openApp(null, '/', (newPage) =>
+    newPage.route('**/api/v1/auth/options', (route) =>
+      route.fulfill({ json: { is_phone_sign_in_available: false } }),
+    ),
+  );
+  await expect(page.getByRole('button', { name: 'Create account' })).toBeVisible();
+  await captureState(page, 'welcome-email-only');
+});
+
+test('sign-in with a slow or missing connection', async ({ openApp }) => {
+  const page = await openApp(null);
+  await pressButton(page, 'Sign in');
+  await fillField(page, 'Email', 'maya@example.com');
+  await fillField(page, 'Password', TEST_PASSWORD);
+  await page.context().setOffline(true);
+  await pressButton(page, 'Sign in');
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await captureState(page, 'sign-in-offline');
+
+  await page.context().setOffline(false);
+  await page.route('**/api/v1/auth/login', () => {});
+  await pressButton(page, 'Sign in');
+  await captureState(page, 'sign-in-busy');
+});
+
 test('an expired session', async ({ openApp }) => {
   const user = await getSeedUser();
   const credentials = { userId: user.id, access: 'expired', refresh: 'expired' };

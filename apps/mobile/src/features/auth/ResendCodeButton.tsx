@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorText } from '@/api/errorText';
+import { showErrorToast } from '@/api/showErrorToast';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
@@ -16,15 +16,15 @@ interface ResendCodeButtonProps {
 }
 
 export function ResendCodeButton({ requestCode, onSent }: ResendCodeButtonProps) {
-  const { remainingSeconds, restart } = useCountdown(RESEND_INTERVAL_SECONDS);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_INTERVAL_SECONDS);
   const resendMutation = useMutation({
     mutationFn: requestCode,
     onSuccess: () => {
-      restart();
+      restartCountdown();
       onSent();
       showToast('New code sent');
     },
-    onError: (error) => showToast(getErrorText(error), { tone: 'danger' }),
+    onError: showErrorToast,
   });
 
   if (remainingSeconds > 0) {

@@ -7,7 +7,7 @@ const MIN_PASSWORD_LENGTH = 8;
 
 export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters.`;
 
-// The server has the full rule for addresses; this one catches slips without a request.
+// The server has the full rule for addresses; this one catches typing errors without a request.
 const email = z
   .string()
   .trim()

@@ -4,7 +4,7 @@ const TICK_MS = 1000;
 
 interface Countdown {
   remainingSeconds: number;
-  restart: () => void;
+  restartCountdown: () => void;
 }
 
 /** Counts against the clock, since timers stop while the user reads the code in another app. */
@@ -23,5 +23,5 @@ export function useCountdown(durationSeconds: number): Countdown {
     return () => clearInterval(timer);
   }, [isRunning]);
 
-  return { remainingSeconds, restart: () => setStartTime(Date.now()) };
+  return { remainingSeconds, restartCountdown: () => setStartTime(Date.now()) };
 }

@@ -2,9 +2,8 @@ import { registerUser } from '@/api/generated';
 import { useServerForm } from '@/api/useServerForm';
 import { signIn } from '@/auth/session';
 import { AuthFormLayout } from '@/features/auth/AuthFormLayout';
-import { EmailField } from '@/features/auth/EmailField';
+import { CredentialFields } from '@/features/auth/CredentialFields';
 import { LinkPrompt } from '@/features/auth/LinkPrompt';
-import { PasswordField } from '@/features/auth/PasswordField';
 import { registrationSchema } from '@/features/auth/schemas';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -22,20 +21,7 @@ export function RegistrationScreen({ navigation }: RootScreenProps<'Registration
       submitLabel="Create account"
       {...submission}
     >
-      <EmailField
-        control={form.control}
-        name="email"
-        autoFocus
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="Password"
-        isNew
-        onSubmitEditing={submission.submit}
-      />
+      <CredentialFields form={form} isNewPassword onSubmit={submission.submit} />
       <LinkPrompt
         question="Have an account?"
         label="Sign in"

@@ -3,8 +3,7 @@ import { useServerForm } from '@/api/useServerForm';
 import { signIn } from '@/auth/session';
 import { TextLink } from '@/components/TextLink';
 import { AuthFormLayout } from '@/features/auth/AuthFormLayout';
-import { EmailField } from '@/features/auth/EmailField';
-import { PasswordField } from '@/features/auth/PasswordField';
+import { CredentialFields } from '@/features/auth/CredentialFields';
 import { signInSchema } from '@/features/auth/schemas';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -23,19 +22,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
       submitLabel="Sign in"
       {...submission}
     >
-      <EmailField
-        control={form.control}
-        name="email"
-        autoFocus
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="Password"
-        onSubmitEditing={submission.submit}
-      />
+      <CredentialFields form={form} onSubmit={submission.submit} />
       <TextLink
         label="Forgot your password?"
         onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}

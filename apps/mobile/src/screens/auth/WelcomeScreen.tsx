@@ -22,34 +22,44 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const isPhoneSignInAvailable = useIsPhoneSignInAvailable();
   const hasSessionExpired = useSessionStore((session) => session.hasExpired);
 
+  const openRegistration = () => navigation.navigate('Registration');
+  const openSignIn = () => navigation.navigate('SignIn');
+
   return (
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.scrollContent}>
       <CoverGrid />
       <View style={[styles.content, { paddingBottom }]}>
-        <Logo hasWordmark />
+        <Logo />
         <Text variant={isNarrow ? 'heading' : 'display'} style={styles.headline}>
           Your next book is a few streets away.
         </Text>
-        <Text color="textSecondary" style={styles.description}>
-          Swap the books you've finished with readers near you. Free, with no ads.
-        </Text>
-        {hasSessionExpired && (
+        {hasSessionExpired ? (
           <Banner tone="info" title="You were signed out." message="Sign in to carry on." />
+        ) : (
+          <Text color="textSecondary" style={styles.description}>
+            Swap the books you've finished with readers near you. Free, with no ads.
+          </Text>
         )}
-        <Button label="Create account" onPress={() => navigation.navigate('Registration')} />
-        {isPhoneSignInAvailable && (
-          <Button
-            label="Continue with phone"
-            icon={Smartphone}
-            variant="secondary"
-            onPress={() => navigation.navigate('PhoneSignIn')}
-          />
+        {hasSessionExpired ? (
+          <Button label="Sign in" onPress={openSignIn} />
+        ) : (
+          <Button label="Create account" onPress={openRegistration} />
         )}
-        <LinkPrompt
-          question="Have an account?"
-          label="Sign in"
-          onPress={() => navigation.navigate('SignIn')}
-        />
+        <View style={styles.phoneSlot}>
+          {isPhoneSignInAvailable && (
+            <Button
+              label="Continue with phone"
+              icon={Smartphone}
+              variant="secondary"
+              onPress={() => navigation.navigate('PhoneSignIn')}
+            />
+          )}
+        </View>
+        {hasSessionExpired ? (
+          <LinkPrompt question="New here?" label="Create account" onPress={openRegistration} />
+        ) : (
+          <LinkPrompt question="Have an account?" label="Sign in" onPress={openSignIn} />
+        )}
       </View>
     </ScrollView>
   );
@@ -61,4 +71,6 @@ const useStyles = createStyles((colors) => ({
   content: { gap: spacing.md, marginTop: -40, paddingHorizontal: spacing.xl },
   headline: { marginTop: spacing.sm },
   description: { marginBottom: spacing.md },
+  // The server reports phone sign-in after the first render; a fixed slot keeps the buttons still.
+  phoneSlot: { minHeight: 52 },
 }));

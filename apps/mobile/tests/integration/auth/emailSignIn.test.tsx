@@ -1,18 +1,31 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { getCurrentUserId } from '@/auth/sessionStore';
+import { getCurrentUserId, useSessionStore } from '@/auth/sessionStore';
 import { RegistrationScreen } from '@/screens/auth/RegistrationScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { buildMe, buildTokenPair, CURRENT_USER_ID } from '@tests/fixtures/users';
+import { pressButton, typeText } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
 import { renderScreen } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
 
 async function submitCredentials(buttonName: string, email: string, password: string) {
-  fireEvent.changeText(screen.getByLabelText('Email'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await userEvent.press(screen.getByRole('button', { name: buttonName }));
+  await typeText('Email', email);
+  await typeText('Password', password);
+  await pressButton(buttonName);
 }
+
+test.each([
+  [false, 'Create account'],
+  [true, 'Sign in'],
+])('with hasExpired %s, the first button on Welcome is %s', async (hasExpired, expectedName) => {
+  await renderScreen(WelcomeScreen, { me: null });
+
+  act(() => useSessionStore.setState({ hasExpired }));
+
+  expect(screen.getAllByRole('button')[0]).toHaveAccessibleName(expectedName);
+});
 
 describe('registration', () => {
   beforeEach(() => renderScreen(RegistrationScreen, { me: null }));
@@ -73,7 +86,7 @@ describe('sign-in', () => {
     await screen.findByText(/You're offline/);
     await setOnline(true);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+    await pressButton('Sign in');
 
     await waitFor(() => expect(getCurrentUserId()).toBe(CURRENT_USER_ID));
   });
