@@ -47,7 +47,7 @@ export function BookDetailsSheet({
     }
   }, [isOpen]);
 
-  const submit = form.handleSubmit((values) => {
+  const submitDetails = form.handleSubmit((values) => {
     onSubmit(resolveBookChoice(values, book));
     onClose();
   });
@@ -63,7 +63,7 @@ export function BookDetailsSheet({
       isOpen={isOpen}
       onClose={() => void requestClose()}
       title="Book details"
-      footer={<Button label="Save details" onPress={() => void submit()} />}
+      footer={<Button label="Save details" onPress={() => void submitDetails()} />}
     >
       {defaultValues.isbn ? <Text variant="mono">{`ISBN ${defaultValues.isbn}`}</Text> : null}
       <FormProvider {...form}>

@@ -1,11 +1,12 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Book } from '@/api/generated';
 import { useCatalogSearch } from '@/api/hooks/books';
 import { Button } from '@/components/Button';
+import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
 import { ListSkeleton } from '@/components/ListSkeleton';
 import { QueryStateView } from '@/components/QueryStateView';
@@ -42,10 +43,13 @@ export function CatalogSearch({ initialText, onSelect, onEnterManually }: Catalo
         message="Check the spelling, or try fewer words."
       />
     ) : (
-      books.map((book) => (
-        <BookRow key={book.id} book={book} onPress={() => onSelect(book)}>
-          {book.language ? <Text variant="mono">{getLanguageName(book.language)}</Text> : null}
-        </BookRow>
+      books.map((book, index) => (
+        <Fragment key={book.id}>
+          {index > 0 && <Divider />}
+          <BookRow book={book} onPress={() => onSelect(book)}>
+            {book.language ? <Text variant="mono">{getLanguageName(book.language)}</Text> : null}
+          </BookRow>
+        </Fragment>
       ))
     );
 
@@ -55,6 +59,7 @@ export function CatalogSearch({ initialText, onSelect, onEnterManually }: Catalo
         value={text}
         onChangeText={setText}
         placeholder="Title or author"
+        autoFocus={initialText === ''}
         maxLength={MAX_TEXT_LENGTH}
         style={styles.field}
       />

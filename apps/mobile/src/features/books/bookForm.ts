@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Genre } from '@/api/generated';
+import { buildTextSchema } from '@/lib/buildTextSchema';
 import { countCharacters } from '@/lib/text';
 
 import type { BookChoice, BookDetails } from './bookChoice';
@@ -22,13 +23,7 @@ function splitAuthors(text: string): string[] {
 
 export const bookFormSchema = z.object({
   isbn: z.string().refine((text) => text.trim() === '' || parseIsbn(text) !== null, 'Invalid ISBN'),
-  title: z
-    .string()
-    .refine((text) => text.trim() !== '', 'Enter the title.')
-    .refine(
-      (text) => countCharacters(text.trim()) <= MAX_TITLE_LENGTH,
-      `Keep the title to ${MAX_TITLE_LENGTH} characters.`,
-    ),
+  title: buildTextSchema(MAX_TITLE_LENGTH).min(1, 'Enter the title.'),
   authors: z
     .string()
     .refine(

@@ -1,39 +1,28 @@
-import { FlashList } from '@shopify/flash-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
 
-import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
 import { OptionRow } from '@/components/OptionRow';
-import { SearchField } from '@/components/SearchField';
+import { SearchableList } from '@/components/SearchableList';
 import { getDeviceTimeZone } from '@/lib/locale';
 import { joinDetails } from '@/lib/text';
-import { spacing } from '@/theme/metrics';
 
 import { type City, formatCityArea } from './city';
-import { getCitySearchIndex, searchCities } from './searchCities';
+import { type CityMatch, getCitySearchIndex, searchCities } from './searchCities';
 import { suggestCities } from './suggestCities';
 
 export interface CityPickerProps {
-  selectedCityId?: number | null | undefined;
+  selectedCityId?: number | null;
   onSelect: (city: City) => void;
 }
 
-export function CityPicker({ selectedCityId, onSelect }: CityPickerProps) {
-  const [query, setQuery] = useState('');
-  const matches = useMemo(
-    () => (query.trim() ? searchCities(query) : suggestCities(getDeviceTimeZone())),
-    [query],
-  );
+function findCities(query: string): CityMatch[] {
+  return query.trim() ? searchCities(query) : suggestCities(getDeviceTimeZone());
+}
 
-  // Builds the index before the first keystroke needs it.
-  useEffect(() => {
-    getCitySearchIndex();
-  }, []);
-
-  const emptyView = query.trim() ? (
+function renderEmptyView(query: string) {
+  return query.trim() ? (
     <EmptyState
       icon={SearchX}
       title="No city by that name"
@@ -42,41 +31,28 @@ export function CityPicker({ selectedCityId, onSelect }: CityPickerProps) {
   ) : (
     <EmptyState icon={MapPin} title="Find a city" message="Type the name of a city or district." />
   );
-
-  return (
-    <View style={styles.picker}>
-      <View style={styles.field}>
-        <SearchField
-          value={query}
-          onChangeText={setQuery}
-          placeholder="Search cities"
-          autoCapitalize="words"
-        />
-      </View>
-      <FlashList
-        data={matches}
-        keyExtractor={({ city }) => String(city.id)}
-        renderItem={({ item: { city, matchedName } }) => (
-          <OptionRow
-            title={city.name}
-            subtitle={joinDetails([matchedName, formatCityArea(city)])}
-            isSelected={city.id === selectedCityId}
-            onPress={() => onSelect(city)}
-          />
-        )}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={emptyView}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
-      />
-    </View>
-  );
 }
 
-const styles = StyleSheet.create({
-  picker: { flex: 1, gap: spacing.sm },
-  field: { paddingHorizontal: spacing.gutter },
-  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl },
-});
+export function CityPicker({ selectedCityId, onSelect }: CityPickerProps) {
+  // Builds the index before the first keystroke needs it.
+  useEffect(() => {
+    getCitySearchIndex();
+  }, []);
+
+  return (
+    <SearchableList
+      placeholder="Search cities"
+      searchItems={findCities}
+      keyExtractor={({ city }) => String(city.id)}
+      renderItem={({ city, matchedName }) => (
+        <OptionRow
+          title={city.name}
+          subtitle={joinDetails([matchedName, formatCityArea(city)])}
+          isSelected={city.id === selectedCityId}
+          onPress={() => onSelect(city)}
+        />
+      )}
+      renderEmptyView={renderEmptyView}
+    />
+  );
+}

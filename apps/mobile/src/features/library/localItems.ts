@@ -35,6 +35,11 @@ export function findFailedEntry(item: LocalItem): LibraryEntry | undefined {
   return item.unsentEntries?.find(({ status }) => status === 'failed');
 }
 
+/** The note and photos of an item are private unless it is offered. */
+export function hasPrivateDetails({ kind, note, photos }: LocalItem): boolean {
+  return kind !== 'offered' && (note !== '' || photos.length > 0);
+}
+
 export function isPending(item: LocalItem): boolean {
   return (item.unsentEntries ?? []).some(({ status }) => status === 'pending');
 }

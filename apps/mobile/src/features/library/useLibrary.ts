@@ -26,6 +26,16 @@ export function useLibraryItems(kind: LibraryItemKind): {
   return { items, query: useStoredLibraryItems(kind) };
 }
 
+/** False until every kind has loaded, when a count of items would be too low. */
+export function useIsLibraryLoaded(): boolean {
+  return [
+    useStoredLibraryItems('offered'),
+    useStoredLibraryItems('wanted'),
+    useStoredLibraryItems('reading'),
+    useStoredLibraryItems('read'),
+  ].every(({ data }) => data !== undefined);
+}
+
 export function useOwnItem(book: BookChoice, kind: LibraryItemKind): LocalItem | undefined {
   return findSameBookItem(useLibrary(), book, kind);
 }

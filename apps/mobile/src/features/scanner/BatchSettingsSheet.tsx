@@ -4,8 +4,8 @@ import { Button } from '@/components/Button';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
 import { KIND_OPTIONS } from '@/features/books/labels';
+import { ConditionField } from '@/features/library/form/ConditionField';
 
-import { ConditionField } from './ConditionField';
 import type { ScanBatchStore } from './scanBatchStore';
 
 interface BatchSettingsSheetProps {

@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/TextField';
 import { parseIsbn } from '@/features/books/isbn';
+import { ISBN_INPUT_PROPS } from '@/features/books/isbnInputProps';
 import { spacing } from '@/theme/metrics';
-
-// An ISBN-10 can end in X, which the number pads lack.
-const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password';
 
 interface IsbnFormProps {
   autoFocus?: boolean;
@@ -23,7 +21,7 @@ export function IsbnForm({ autoFocus, onSubmit }: IsbnFormProps) {
     setError(undefined);
   }
 
-  function submit() {
+  function submitIsbn() {
     const isbn = parseIsbn(text);
     if (isbn === null) {
       setError('Invalid ISBN');
@@ -41,15 +39,12 @@ export function IsbnForm({ autoFocus, onSubmit }: IsbnFormProps) {
         value={text}
         error={error}
         autoFocus={autoFocus}
-        autoCorrect={false}
-        autoCapitalize="characters"
-        keyboardType={KEYBOARD_TYPE}
         returnKeyType="search"
-        submitBehavior="submit"
+        {...ISBN_INPUT_PROPS}
         onChangeText={changeText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitIsbn}
       />
-      <Button label="Find book" isDisabled={text.trim() === ''} onPress={submit} />
+      <Button label="Find book" isDisabled={text.trim() === ''} onPress={submitIsbn} />
     </View>
   );
 }

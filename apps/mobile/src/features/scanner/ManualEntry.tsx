@@ -40,7 +40,6 @@ export function ManualEntry({ notice, isFormFirst, warning, onSubmit }: ManualEn
 const styles = StyleSheet.create({
   content: {
     gap: spacing.sm,
-    paddingTop: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.xxl,
   },

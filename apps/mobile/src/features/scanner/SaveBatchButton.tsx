@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorText } from '@/api/errorText';
+import { showErrorToast } from '@/api/showErrorToast';
 import { Button } from '@/components/Button';
 import { showToast } from '@/components/toast';
 import { KIND_LABELS } from '@/features/books/labels';
@@ -32,7 +32,7 @@ export function SaveBatchButton({ store, statuses }: SaveBatchButtonProps) {
         navigation.navigate('Tabs', { screen: 'Library', params: { kind } }, { pop: true });
       }
     },
-    onError: (error) => showToast(getErrorText(error), { tone: 'danger' }),
+    onError: showErrorToast,
   });
 
   const addLabel = readyCount === 0 ? 'Add books' : `Add ${formatCount(readyCount, 'book')}`;

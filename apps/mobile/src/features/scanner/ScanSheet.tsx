@@ -10,9 +10,9 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { BookDetailsSheet } from '@/features/books/BookDetailsSheet';
+import { ConditionField } from '@/features/library/form/ConditionField';
 import { useLibrary } from '@/features/library/useLibrary';
 
-import { ConditionField } from './ConditionField';
 import { removeScan, type Scan, type ScanBatchStore, updateScan } from './scanBatchStore';
 import { getScanStatus } from './scanStatus';
 
@@ -36,23 +36,23 @@ export function ScanSheet({ store, isbn, onClose }: ScanSheetProps) {
     }
   }
 
-  function close() {
+  function closeSheets() {
     setIsEditingDetails(false);
     onClose();
   }
 
   function retryLookup() {
     changeScan({ isLookupPending: true });
-    close();
+    closeSheets();
   }
 
   return (
     <>
       <Sheet
         isOpen={scan !== undefined && !isEditingDetails}
-        onClose={close}
+        onClose={closeSheets}
         title={scan?.book?.title ?? `ISBN ${isbn ?? ''}`}
-        footer={<Button label="Done" variant="secondary" onPress={close} />}
+        footer={<Button label="Done" variant="secondary" onPress={closeSheets} />}
       >
         {status === 'ready' && kind === 'offered' && (
           <ConditionField
@@ -90,7 +90,7 @@ export function ScanSheet({ store, isbn, onClose }: ScanSheetProps) {
               trailing={null}
               onPress={() => {
                 removeScan(store, scan.isbn);
-                close();
+                closeSheets();
               }}
             />
           </ListGroup>
@@ -98,7 +98,7 @@ export function ScanSheet({ store, isbn, onClose }: ScanSheetProps) {
       </Sheet>
       <BookDetailsSheet
         isOpen={isEditingDetails}
-        onClose={close}
+        onClose={closeSheets}
         book={scan?.book ?? undefined}
         isbn13={scan?.isbn}
         onSubmit={(book) => changeScan({ book, isLookupPending: false })}

@@ -13,10 +13,10 @@ import { BatchSettingsSheet } from './BatchSettingsSheet';
 import { CameraNotice } from './CameraNotice';
 import { IsbnForm } from './IsbnForm';
 import { ManualEntry } from './ManualEntry';
+import { ScanBatchPanel } from './ScanBatchPanel';
 import { addScan, type ScanBatchStore } from './scanBatchStore';
 import { type ScanMode, ScannerHeader } from './ScannerHeader';
 import { ScanSheet } from './ScanSheet';
-import { ScanTray } from './ScanTray';
 import { useBarcodeFilter } from './useBarcodeFilter';
 import { useCameraAccess } from './useCameraAccess';
 import { useScanFeedback } from './useScanFeedback';
@@ -42,14 +42,14 @@ export function Scanner({ store, initialMode, onSingleScan }: ScannerProps) {
   const isForeground = useIsForeground();
   const [mode, setMode] = useState(initialMode);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [isTrayExpanded, setIsTrayExpanded] = useState(false);
-  const [sheet, setSheet] = useState<OpenSheet>(null);
+  const [isPanelExpanded, setIsPanelExpanded] = useState(false);
+  const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
   const hasScans = useStore(store, ({ scans }) => scans.length > 0);
-  const hasTray = mode === 'batch' && (status === 'granted' || hasScans);
-  const isCameraCovered = hasTray && isTrayExpanded;
+  const hasPanel = mode === 'batch' && (status === 'granted' || hasScans);
+  const isCameraCovered = hasPanel && isPanelExpanded;
 
-  const closeSheet = () => setSheet(null);
-  const openScanSheet = useCallback((isbn: string) => setSheet({ name: 'scan', isbn }), []);
+  const closeSheet = () => setOpenSheet(null);
+  const openScanSheet = useCallback((isbn: string) => setOpenSheet({ name: 'scan', isbn }), []);
 
   useScanLookups(store, () => mode === 'batch' && showFeedback('notFound'));
 
@@ -79,7 +79,7 @@ export function Scanner({ store, initialMode, onSingleScan }: ScannerProps) {
       {isFocused && <StatusBar barStyle="light-content" />}
       {status === 'granted' && (
         <BarcodeView
-          isActive={isFocused && isForeground && sheet === null && !isCameraCovered}
+          isActive={isFocused && isForeground && openSheet === null && !isCameraCovered}
           isTorchOn={isTorchOn}
           onBarcode={handleBarcode}
           onError={() => showFeedback('cameraError')}
@@ -95,34 +95,38 @@ export function Scanner({ store, initialMode, onSingleScan }: ScannerProps) {
       {!isCameraCovered && (
         <View style={styles.body}>
           {status === 'granted' && (
-            <Viewfinder feedback={feedback} onTypeIsbn={() => setSheet({ name: 'isbn' })} />
+            <Viewfinder feedback={feedback} onTypeIsbn={() => setOpenSheet({ name: 'isbn' })} />
           )}
           {status !== 'granted' && status !== 'loading' && (
             <ManualEntry
               notice={<CameraNotice status={status} onRequestPermission={requestPermission} />}
-              isFormFirst={hasTray}
+              isFormFirst={hasPanel}
               warning={feedback?.color === 'success' ? undefined : feedback?.text}
               onSubmit={submitIsbn}
             />
           )}
         </View>
       )}
-      {hasTray && (
-        <ScanTray
+      {hasPanel && (
+        <ScanBatchPanel
           store={store}
-          isExpanded={isTrayExpanded}
-          onExpandedChange={setIsTrayExpanded}
-          onOpenSettings={() => setSheet({ name: 'settings' })}
+          isExpanded={isPanelExpanded}
+          onExpandedChange={setIsPanelExpanded}
+          onOpenSettings={() => setOpenSheet({ name: 'settings' })}
           onOpenScan={openScanSheet}
         />
       )}
-      <Sheet isOpen={sheet?.name === 'isbn'} onClose={closeSheet} title="Type the ISBN">
+      <Sheet isOpen={openSheet?.name === 'isbn'} onClose={closeSheet} title="Type the ISBN">
         <IsbnForm autoFocus onSubmit={submitIsbn} />
       </Sheet>
-      <BatchSettingsSheet store={store} isOpen={sheet?.name === 'settings'} onClose={closeSheet} />
+      <BatchSettingsSheet
+        store={store}
+        isOpen={openSheet?.name === 'settings'}
+        onClose={closeSheet}
+      />
       <ScanSheet
         store={store}
-        isbn={sheet?.name === 'scan' ? sheet.isbn : null}
+        isbn={openSheet?.name === 'scan' ? openSheet.isbn : null}
         onClose={closeSheet}
       />
     </View>

@@ -29,6 +29,11 @@ export interface ScanBatch {
 
 export type ScanBatchStore = StoreApi<ScanBatch>;
 
+export async function countStoredScans(userId: string): Promise<number> {
+  const storedBatch = await readAccountValue<ScanBatch>(userId, STORAGE_KEY);
+  return storedBatch?.scans.length ?? 0;
+}
+
 /** Resumes the account's unsaved batch, or starts one of `kind`. Every change is stored at once. */
 export async function openScanBatch(
   userId: string,

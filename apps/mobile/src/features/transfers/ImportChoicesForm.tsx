@@ -1,13 +1,11 @@
 import FileText from 'lucide-react-native/icons/file-text';
 
 import type { LibraryItemKind } from '@/api/generated';
-import { ChipGroup } from '@/components/ChipGroup';
-import { Field } from '@/components/Field';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
-import { CONDITION_OPTIONS, MODE_OPTIONS } from '@/features/books/labels';
+import { ConditionField } from '@/features/library/form/ConditionField';
+import { ModeField } from '@/features/library/form/ModeField';
 import { formatCount, joinDetails } from '@/lib/text';
 
 import { countOwnedRows, hasOfferedRows, type ImportChoices } from './importChoices';
@@ -71,23 +69,12 @@ export function ImportChoicesForm({ upload, choices, onChange }: ImportChoicesFo
       )}
       {hasOfferedRows(choices) && (
         <>
-          <Field label="Condition" hint="For offered books that have none in the file.">
-            <ChipGroup
-              label="Condition"
-              options={CONDITION_OPTIONS}
-              value={choices.condition}
-              onChange={(condition) => onChange({ ...choices, condition })}
-            />
-          </Field>
-          <Field label="I want to">
-            <SegmentedControl
-              label="I want to"
-              role="radio"
-              options={MODE_OPTIONS}
-              value={choices.mode}
-              onChange={(mode) => onChange({ ...choices, mode })}
-            />
-          </Field>
+          <ConditionField
+            hint="For offered books that have none in the file."
+            value={choices.condition}
+            onChange={(condition) => onChange({ ...choices, condition })}
+          />
+          <ModeField value={choices.mode} onChange={(mode) => onChange({ ...choices, mode })} />
         </>
       )}
     </>

@@ -63,7 +63,7 @@ export function ImportSourceCard({ onUpload }: { onUpload: (upload: UploadedImpo
         isBusy={uploadMutation.isPending}
         onPress={() => void pickAndUploadFile().catch((error) => setErrorText(getErrorText(error)))}
       />
-      <Text variant="mono" align="center">
+      <Text variant="caption" align="center">
         CSV or TSV · up to {MAX_FILE_MEGABYTES} MB, 20,000 rows
       </Text>
     </Card>

@@ -1,8 +1,8 @@
 import Download from 'lucide-react-native/icons/download';
 import { ActivityIndicator } from 'react-native';
 
-import { getErrorText } from '@/api/errorText';
 import { useExportLibrary } from '@/api/hooks/transfers';
+import { showErrorToast } from '@/api/showErrorToast';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -31,7 +31,7 @@ export function TransferOverview({ onUpload }: { onUpload: (upload: UploadedImpo
           showToast('Library exported');
         }
       },
-      onError: (error) => showToast(getErrorText(error), { tone: 'danger' }),
+      onError: showErrorToast,
     });
   }
 

@@ -5,8 +5,9 @@ import type {
   LibraryItemKind,
   LibraryItemMode,
 } from '@/api/generated';
+import { DEFAULT_CONDITION, DEFAULT_MODE } from '@/features/library/libraryActions';
 
-export interface ShelfChoice {
+interface ShelfChoice {
   shelf: ImportShelf;
   /** Null skips the shelf. */
   kind: LibraryItemKind | null;
@@ -23,8 +24,8 @@ export function getSuggestedChoices(shelves: ImportShelf[]): ImportChoices {
   return {
     shelfChoices: shelves.map((shelf) => ({ shelf, kind: shelf.suggested_kind })),
     offersOwnedBooks: false,
-    condition: 'good',
-    mode: 'either',
+    condition: DEFAULT_CONDITION,
+    mode: DEFAULT_MODE,
   };
 }
 

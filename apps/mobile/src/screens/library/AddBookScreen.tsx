@@ -4,8 +4,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
+import type { LibraryItemKind } from '@/api/generated';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { FormFooter } from '@/components/FormFooter';
 import { FormTextField } from '@/components/FormTextField';
 import { IconButton } from '@/components/IconButton';
 import { ScreenLayout } from '@/components/ScreenLayout';
@@ -19,8 +20,16 @@ import { PhotosField } from '@/features/library/form/PhotosField';
 import { TermsFields } from '@/features/library/form/TermsFields';
 import { useBookSelection } from '@/features/library/form/useBookSelection';
 import { useItemSubmit } from '@/features/library/form/useItemSubmit';
+import { hasPrivateDetails, type LocalItem } from '@/features/library/localItems';
 import { useLibrary } from '@/features/library/useLibrary';
 import type { RootScreenProps } from '@/navigation/types';
+
+function getSubmitLabel(kind: LibraryItemKind, item: LocalItem | undefined): string {
+  if (!item) {
+    return `Add to ${KIND_LABELS[kind]}`;
+  }
+  return kind === item.kind ? 'Save changes' : `Move to ${KIND_LABELS[kind]}`;
+}
 
 export function AddBookScreen({ navigation, route }: RootScreenProps<'AddBook'>) {
   const { itemId, isbn: scannedIsbn, title = '', ...params } = route.params ?? {};
@@ -46,6 +55,11 @@ export function AddBookScreen({ navigation, route }: RootScreenProps<'AddBook'>)
   const { saveItem, deleteItem } = useItemSubmit({ form, item, sourceBook: selection.sourceBook });
   const { errors, isSubmitting } = form.formState;
   const isLocked = item?.status === 'reserved';
+  const revealsPrivateDetails = kind === 'offered' && item !== undefined && hasPrivateDetails(item);
+
+  // The duplicate error applies to one kind and one book.
+  const { clearErrors } = form;
+  useEffect(() => clearErrors('root'), [clearErrors, kind, selection.sourceBook]);
 
   const consumeScan = useEffectEvent((isbn13: string) => {
     selection.applyScan(isbn13);
@@ -76,17 +90,18 @@ export function AddBookScreen({ navigation, route }: RootScreenProps<'AddBook'>)
           )
         }
         footer={
-          <>
-            {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
-            <Button
-              label={item ? 'Save changes' : `Add to ${KIND_LABELS[kind]}`}
-              isBusy={isSubmitting}
-              onPress={saveItem}
-            />
-          </>
+          <FormFooter
+            submitLabel={getSubmitLabel(kind, item)}
+            submit={saveItem}
+            isSubmitting={isSubmitting}
+            formError={errors.root?.message}
+          />
         }
       >
         {currentItem && <FailedWriteNotice item={currentItem} />}
+        {revealsPrivateDetails && (
+          <Banner tone="info" message="Other readers will see the note and photos below." />
+        )}
         <BookSection selection={selection} isLocked={isLocked} />
         <TermsFields isLocked={isLocked} />
         <PhotosField savedPhotos={item?.photos ?? []} />

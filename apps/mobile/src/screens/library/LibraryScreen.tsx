@@ -8,15 +8,16 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { KIND_OPTIONS } from '@/features/books/labels';
 import { LibraryList } from '@/features/library/list/LibraryList';
-import { useLibrary, useLibraryItems } from '@/features/library/useLibrary';
+import { useIsLibraryLoaded, useLibrary, useLibraryItems } from '@/features/library/useLibrary';
+import { UnsavedScansBanner } from '@/features/scanner/UnsavedScansBanner';
 import { formatCount } from '@/lib/text';
 import type { TabScreenProps } from '@/navigation/types';
 
 export function LibraryScreen({ navigation, route }: TabScreenProps<'Library'>) {
   const kind = route.params?.kind ?? 'offered';
   const allItems = useLibrary();
-  const { items, query } = useLibraryItems(kind);
-  const isLoaded = query.data !== undefined;
+  const { items } = useLibraryItems(kind);
+  const isLoaded = useIsLibraryLoaded();
 
   const countItems = (countedKind: LibraryItemKind) =>
     allItems.filter((item) => item.kind === countedKind).length;
@@ -43,6 +44,7 @@ export function LibraryScreen({ navigation, route }: TabScreenProps<'Library'>) 
       toolbar={
         <>
           <OfflineBanner message="Changes you make are sent later." />
+          <UnsavedScansBanner />
           <SegmentedControl
             label="Shelves"
             options={KIND_OPTIONS.map((option) => ({

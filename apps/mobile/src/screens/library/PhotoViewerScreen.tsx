@@ -12,11 +12,12 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>) {
   const [{ width, height }, setPageSize] = useState({ width: window.width, height: window.height });
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
+  const title = urls.length > 1 ? `Photo ${currentIndex + 1} of ${urls.length}` : 'Photo';
 
   return (
     <ThemeProvider scheme="dark">
       <StatusBar barStyle="light-content" />
-      <ScreenLayout variant="modal" title={`Photo ${currentIndex + 1} of ${urls.length}`}>
+      <ScreenLayout variant="modal" title={title}>
         <FlatList
           horizontal
           pagingEnabled

@@ -4,7 +4,7 @@ import { HttpResponse } from 'msw';
 import { AddBookScreen } from '@/screens/library/AddBookScreen';
 import { LibraryScreen } from '@/screens/library/LibraryScreen';
 import { buildBook } from '@tests/fixtures/books';
-import { pressButton, typeText } from '@tests/support/controls';
+import { pressButton, pressByRole, typeText } from '@tests/support/controls';
 import { navigateTo, renderScreen } from '@tests/support/render';
 import { buildPage, mockApi, respondWithError } from '@tests/support/server';
 
@@ -149,6 +149,26 @@ test('a book that is already wanted is refused in the form', async () => {
   await pressButton('Add to Wanted');
 
   expect(await screen.findByText('This book is already in Wanted.')).toBeOnTheScreen();
+});
+
+test('choosing another kind clears the duplicate error', async () => {
+  const wantedItem = buildItem('Jane Eyre', { kind: 'wanted', book: JANE_EYRE });
+  await renderOverLibrary([wantedItem], { kind: 'wanted', book: JANE_EYRE });
+  await pressButton('Add to Wanted');
+  await screen.findByText('This book is already in Wanted.');
+
+  await pressByRole('radio', 'Offered');
+
+  expect(screen.queryByText('This book is already in Wanted.')).not.toBeOnTheScreen();
+});
+
+test('offering an item with a private note says that the note becomes public', async () => {
+  const item = buildItem('Emma', { kind: 'read', note: 'A gift from Ana' });
+
+  await renderOverLibrary([item], { itemId: item.id, kind: 'offered' });
+
+  expect(await screen.findByText(/Other readers will see the note/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Move to Offered' })).toBeOnTheScreen();
 });
 
 test('a reserved item offers no change of its book or terms', async () => {

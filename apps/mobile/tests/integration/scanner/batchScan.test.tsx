@@ -1,15 +1,14 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@tests/support/controls';
+import { LibraryScreen } from '@/screens/library/LibraryScreen';
+import { ScannerScreen } from '@/screens/scanner/ScannerScreen';
+import { pressButton, pressByRole, typeText } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
+import { renderScreen } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
 
 import { buildItem, mockCreation, mockLibrary } from '../library/support';
 import { EMMA, mockCatalog, ODYSSEY, renderScanner, scanBarcodes, UNKNOWN_ISBN } from './support';
-
-async function selectOption(name: string) {
-  await fireEventAsync.press(await screen.findByRole('radio', { name }));
-}
 
 function renderBatchScanner() {
   return renderScanner({ mode: 'batch' });
@@ -32,7 +31,7 @@ test('saves every book with the condition chosen once', async () => {
   await renderBatchScanner();
   await scanBarcodes(EMMA.isbn13, ODYSSEY.isbn13);
   await pressButton('Offered · Good');
-  await selectOption('Fair');
+  await pressByRole('radio', 'Fair');
   await pressButton('Done');
 
   await pressButton('Add 2 books');
@@ -49,12 +48,23 @@ test("a row's own condition overrides the batch's", async () => {
   await renderBatchScanner();
   await scanBarcodes(EMMA.isbn13);
   await pressButton(/Emma/);
-  await selectOption('Worn');
+  await pressByRole('radio', 'Worn');
   await pressButton('Done');
 
   await pressButton('Add 1 book');
 
   await waitFor(() => expect(creations[0]?.body).toMatchObject({ condition: 'worn' }));
+});
+
+test('a row shows its own condition', async () => {
+  await renderBatchScanner();
+  await scanBarcodes(EMMA.isbn13);
+
+  await pressButton(/Emma/);
+  await pressByRole('radio', 'Worn');
+  await pressButton('Done');
+
+  expect(await screen.findByRole('button', { name: /Emma/ })).toHaveTextContent(/Worn/);
 });
 
 test('a removed row leaves the batch', async () => {
@@ -87,7 +97,7 @@ test('typed details make an unknown book ready to save', async () => {
   await scanBarcodes(UNKNOWN_ISBN);
   await pressButton(/Not found/);
   await pressButton('Enter details');
-  await fireEventAsync.changeText(await screen.findByLabelText('Title'), 'Poemas');
+  await typeText('Title', 'Poemas');
   await pressButton('Save details');
 
   await pressButton('Add 1 book');
@@ -141,6 +151,19 @@ test('offline scans survive a restart and resolve on reconnection', async () => 
   await restart();
   expect(await screen.findAllByText('Waiting for a connection')).toHaveLength(2);
   await setOnline(true);
+
+  expect(await screen.findByRole('button', { name: 'Add 2 books' })).toBeEnabled();
+});
+
+test('My Library leads back to scans that were not added', async () => {
+  mockLibrary([]);
+  await renderScreen(LibraryScreen, { screens: { Scanner: ScannerScreen } });
+  await pressButton('Scan your shelf');
+  await scanBarcodes(EMMA.isbn13, ODYSSEY.isbn13);
+  await pressButton('Close');
+  await screen.findByText('2 scans not added yet.');
+
+  await pressButton('Review');
 
   expect(await screen.findByRole('button', { name: 'Add 2 books' })).toBeEnabled();
 });

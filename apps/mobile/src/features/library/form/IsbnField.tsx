@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { FormTextField } from '@/components/FormTextField';
 import { compactIsbn, parseIsbn } from '@/features/books/isbn';
+import { ISBN_INPUT_PROPS } from '@/features/books/isbnInputProps';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -53,12 +54,8 @@ export function IsbnField({ selection }: { selection: BookSelection }) {
         name="isbn"
         label="ISBN"
         placeholder="Optional. Fills in the rest."
-        // An ISBN-10 can end in X, which a number pad lacks.
-        keyboardType="numbers-and-punctuation"
-        autoCapitalize="characters"
-        autoCorrect={false}
         returnKeyType="next"
-        submitBehavior="submit"
+        {...ISBN_INPUT_PROPS}
         onChangeText={handleChangeText}
         onBlur={handleBlur}
         onSubmitEditing={() => setFocus('title')}

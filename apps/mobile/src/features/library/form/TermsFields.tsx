@@ -1,17 +1,12 @@
 import { useController, useFormContext } from 'react-hook-form';
 
 import { Banner } from '@/components/Banner';
-import { ChipGroup } from '@/components/ChipGroup';
-import { Field } from '@/components/Field';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import {
-  CONDITION_DESCRIPTIONS,
-  CONDITION_OPTIONS,
-  KIND_OPTIONS,
-  MODE_OPTIONS,
-} from '@/features/books/labels';
+import { KIND_OPTIONS } from '@/features/books/labels';
 
+import { ConditionField } from './ConditionField';
 import type { ItemFormValues } from './itemForm';
+import { ModeField } from './ModeField';
 
 /** The kind and, for an offered item, its condition and mode. */
 export function TermsFields({ isLocked }: { isLocked: boolean }) {
@@ -41,23 +36,8 @@ export function TermsFields({ isLocked }: { isLocked: boolean }) {
       />
       {kind.value === 'offered' && (
         <>
-          <Field label="Condition" hint={CONDITION_DESCRIPTIONS[condition.value]}>
-            <ChipGroup
-              label="Condition"
-              options={CONDITION_OPTIONS}
-              value={condition.value}
-              onChange={condition.onChange}
-            />
-          </Field>
-          <Field label="I want to">
-            <SegmentedControl
-              label="I want to"
-              role="radio"
-              options={MODE_OPTIONS}
-              value={mode.value}
-              onChange={mode.onChange}
-            />
-          </Field>
+          <ConditionField value={condition.value} onChange={condition.onChange} />
+          <ModeField value={mode.value} onChange={mode.onChange} />
         </>
       )}
     </>

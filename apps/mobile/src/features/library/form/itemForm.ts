@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { LibraryItemCondition, LibraryItemKind, LibraryItemMode } from '@/api/generated';
 import { bookFormSchema, type BookFormValues } from '@/features/books/bookForm';
-import { countCharacters } from '@/lib/text';
+import { buildTextSchema } from '@/lib/buildTextSchema';
 
 import { DEFAULT_CONDITION, DEFAULT_MODE, type NewPhoto } from '../libraryActions';
 import type { LocalItem } from '../localItems';
@@ -14,12 +14,7 @@ export const itemFormSchema = bookFormSchema.extend({
   kind: z.custom<LibraryItemKind>(),
   condition: z.custom<LibraryItemCondition>(),
   mode: z.custom<LibraryItemMode>(),
-  note: z
-    .string()
-    .refine(
-      (text) => countCharacters(text) <= MAX_NOTE_LENGTH,
-      `Keep the note to ${MAX_NOTE_LENGTH} characters.`,
-    ),
+  note: buildTextSchema(MAX_NOTE_LENGTH),
   addedPhotos: z.array(z.custom<NewPhoto>()),
   removedPhotoIds: z.array(z.string()),
 });

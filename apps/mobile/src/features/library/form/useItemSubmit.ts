@@ -46,7 +46,7 @@ export function useItemSubmit({ form, item, sourceBook }: ItemSubmitOptions): {
   const saveValues = async (values: ItemFormValues) => {
     const { kind } = values;
     const book = resolveBookChoice(values, sourceBook);
-    const input = { ...values, id, book, note: values.note.trim() };
+    const input = { ...values, id, book };
     if (isDuplicateItem(input)) {
       form.setError('root', { message: `This book is already in ${KIND_LABELS[kind]}.` });
       return;

@@ -12,10 +12,10 @@ import { coverWidths } from '@/theme/metrics';
 const EMPTY_TEXTS: Record<LibraryItemKind, { title: string; message: string }> = {
   offered: {
     title: 'Nothing on offer yet',
-    message: "Add the books you're happy to pass on. Readers nearby will find them.",
+    message: "Add books you're happy to pass on to readers nearby.",
   },
   wanted: {
-    title: 'What do you want to read?',
+    title: 'No wanted books yet',
     message: "Add books you're looking for, and see who nearby has them.",
   },
   reading: {

@@ -12,6 +12,7 @@ import { useUploadProgress } from '../uploadProgress';
 
 export function ItemBadges({ item }: { item: LocalItem }) {
   const uploadProgress = useUploadProgress(item.photos);
+  const hasBadges = item.kind === 'offered' || isPending(item);
   const hasStatus = item.kind === 'offered' && (item.status === 'reserved' || !item.unsentEntries);
 
   return (
@@ -19,18 +20,20 @@ export function ItemBadges({ item }: { item: LocalItem }) {
       {item.note !== '' && item.kind !== 'offered' && (
         <Text variant="caption" numberOfLines={1}>{`“${item.note}”`}</Text>
       )}
-      <View style={styles.badges}>
-        {item.condition && <Badge label={CONDITION_LABELS[item.condition]} tone="neutral" />}
-        {hasStatus && (
-          <Badge
-            label={STATUS_LABELS[item.status]}
-            tone={item.status === 'reserved' ? 'warning' : 'neutral'}
-          />
-        )}
-        {item.mode === 'give' && <Badge label="Gift" tone="success" />}
-        {isBeingDeleted(item) && <Badge label="Deleting" tone="danger" />}
-        {isPending(item) && <PendingLabel />}
-      </View>
+      {hasBadges && (
+        <View style={styles.badges}>
+          {item.condition && <Badge label={CONDITION_LABELS[item.condition]} />}
+          {hasStatus && (
+            <Badge
+              label={STATUS_LABELS[item.status]}
+              tone={item.status === 'reserved' ? 'warning' : 'neutral'}
+            />
+          )}
+          {item.mode === 'give' && <Badge label="Gift" tone="success" />}
+          {isBeingDeleted(item) && <Badge label="Deleting" tone="danger" />}
+          {isPending(item) && <PendingLabel />}
+        </View>
+      )}
       {uploadProgress !== null && <ProgressBar label="Uploading photo" progress={uploadProgress} />}
     </>
   );

@@ -13,7 +13,7 @@ import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { isStoredBook } from '@/features/books/bookChoice';
 
 import { confirmItemDeletion } from '../confirmItemDeletion';
-import type { LocalItem } from '../localItems';
+import { hasPrivateDetails, type LocalItem } from '../localItems';
 import { useSaveLibraryItem } from '../useSaveLibraryItem';
 
 interface Move {
@@ -43,8 +43,9 @@ export function ItemMenu({ item, onClose }: ItemMenuProps) {
   const navigation = useNavigation();
   const saveItem = useSaveLibraryItem();
 
-  const moveItem = ({ id, book, note, photos }: LocalItem, kind: LibraryItemKind) => {
-    if (kind === 'offered' && (note !== '' || photos.length > 0)) {
+  const moveItem = (movedItem: LocalItem, kind: LibraryItemKind) => {
+    const { id, book, note } = movedItem;
+    if (kind === 'offered' && hasPrivateDetails(movedItem)) {
       // A private note or photo is about to become public, so the user sees it first.
       navigation.navigate('AddBook', { itemId: id, kind });
     } else {

@@ -69,7 +69,11 @@ export function LibraryList({ kind, items }: LibraryListProps) {
           items.length === 0 ? (
             <EmptyLibrary kind={kind} />
           ) : (
-            <EmptyState icon={SearchX} title="No such book here" message="Try another tab." />
+            <EmptyState
+              icon={SearchX}
+              title="No such book here"
+              message="Check the spelling, or try another tab."
+            />
           )
         }
         endText={formatCount(visibleItems.length, 'book')}

@@ -27,7 +27,7 @@ import { getScanStatus } from './scanStatus';
 // FlashList would otherwise keep the old first row in place and insert a new scan out of view.
 const SCROLL_ANCHORING = { disabled: true };
 
-interface ScanTrayProps {
+interface ScanBatchPanelProps {
   store: ScanBatchStore;
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
@@ -35,13 +35,13 @@ interface ScanTrayProps {
   onOpenScan: (isbn: string) => void;
 }
 
-export function ScanTray({
+export function ScanBatchPanel({
   store,
   isExpanded,
   onExpandedChange,
   onOpenSettings,
   onOpenScan,
-}: ScanTrayProps) {
+}: ScanBatchPanelProps) {
   const styles = useStyles();
   const paddingBottom = useBottomBarOffset();
   const { kind, condition, scans } = useStore(store);
@@ -62,7 +62,9 @@ export function ScanTray({
     scans.length === 0 ? 'No books yet' : `${formatCount(scans.length, 'book')} scanned`;
 
   return (
-    <View style={[styles.tray, isExpanded ? styles.expanded : styles.collapsed, { paddingBottom }]}>
+    <View
+      style={[styles.panel, isExpanded ? styles.expanded : styles.collapsed, { paddingBottom }]}
+    >
       <View style={styles.header}>
         <Touchable
           aria-expanded={isExpanded}
@@ -88,7 +90,13 @@ export function ScanTray({
           ref={listRef}
           data={rows}
           keyExtractor={({ scan }) => scan.isbn}
-          renderItem={({ item }) => <ScanRow {...item} onPress={onOpenScan} />}
+          renderItem={({ item }) => (
+            <ScanRow
+              {...item}
+              conditionOverride={kind === 'offered' ? item.scan.condition : undefined}
+              onPress={onOpenScan}
+            />
+          )}
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           keyboardShouldPersistTaps="handled"
           ItemSeparatorComponent={Divider}
@@ -108,7 +116,7 @@ export function ScanTray({
 }
 
 const useStyles = createStyles((colors) => ({
-  tray: {
+  panel: {
     gap: spacing.xs,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.gutter,
