@@ -1,6 +1,6 @@
-import { getErrorText } from '@/api/errorText';
 import { blockUser, type UserIdentity } from '@/api/generated';
 import { refetchServerData } from '@/api/queryClient';
+import { showErrorToast } from '@/api/showErrorToast';
 import { requestConfirmation } from '@/components/confirmation';
 import { showToast } from '@/components/toast';
 import { getFirstName } from '@/lib/text';
@@ -27,7 +27,7 @@ export async function confirmAndBlockUser(
   try {
     await blockUser({ path: { user_id: user.id } });
   } catch (error) {
-    showToast(getErrorText(error), { tone: 'danger' });
+    showErrorToast(error);
     return;
   }
   onBlocked?.();

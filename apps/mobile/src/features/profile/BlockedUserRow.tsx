@@ -1,6 +1,6 @@
-import { getErrorText } from '@/api/errorText';
 import type { Block } from '@/api/generated';
 import { useUnblockUser } from '@/api/hooks/blocks';
+import { showErrorToast } from '@/api/showErrorToast';
 import { Button } from '@/components/Button';
 import { requestConfirmation } from '@/components/confirmation';
 import { ListRow } from '@/components/ListRow';
@@ -24,7 +24,7 @@ export function BlockedUserRow({ block: { user, created_at } }: { block: Block }
       await unblockMutation.mutateAsync(user.id);
       showToast(`${user.display_name} is unblocked`);
     } catch (error) {
-      showToast(getErrorText(error), { tone: 'danger' });
+      showErrorToast(error);
     }
   };
 

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
 import type { Language } from '@/api/generated';
@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Field } from '@/components/Field';
+import { useScrollTarget } from '@/components/useScrollTarget';
 import { LanguagePickerSheet } from '@/features/books/LanguagePickerSheet';
 import { getLanguageName } from '@/features/books/languages';
 import { toggleValue } from '@/lib/toggleValue';
@@ -17,6 +18,9 @@ const SUGGESTED_LANGUAGES: Language[] = ['en', 'es', 'pt', 'fr', 'de'];
 
 export function LanguagesField({ control }: { control: Control<ProfileValues> }) {
   const { field, fieldState } = useController({ control, name: 'languages' });
+  const { onLayout, scrollIntoView } = useScrollTarget();
+  // The form focuses its first invalid field, which can be below the visible area.
+  useImperativeHandle(field.ref, () => ({ focus: scrollIntoView }));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // Fixed at mount, so that a chip keeps its position when it is toggled.
   const [initialLanguages] = useState(field.value);
@@ -26,7 +30,7 @@ export function LanguagesField({ control }: { control: Control<ProfileValues> })
   const closePicker = () => setIsPickerOpen(false);
 
   return (
-    <Field label="Languages you read" error={fieldState.error?.message}>
+    <Field label="Languages you read" error={fieldState.error?.message} onLayout={onLayout}>
       <ChipRow role="group" aria-label="Languages you read">
         {chipLanguages.map((language) => (
           <Chip

@@ -19,7 +19,7 @@ import { useProfilePhoto } from './useProfilePhoto';
 export function ProfilePhotoField({ control }: { control: Control<ProfileValues> }) {
   const me = useCurrentUser();
   const displayName = useWatch({ control, name: 'display_name' });
-  const { isSaving, progress, errorText, savePhoto, retry } = useProfilePhoto();
+  const { isSaving, progress, errorText, savePhoto, retrySave } = useProfilePhoto();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = me.photo_url ? 'Change photo' : 'Add a photo';
   const removeAction = {
@@ -51,7 +51,7 @@ export function ProfilePhotoField({ control }: { control: Control<ProfileValues>
         </View>
       </View>
       {errorText ? (
-        <Banner tone="danger" message={errorText} action={{ label: 'Retry', onPress: retry }} />
+        <Banner tone="danger" message={errorText} action={{ label: 'Retry', onPress: retrySave }} />
       ) : null}
       <PhotoSourceSheet
         isOpen={isSheetOpen}

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 
-import { getErrorText } from '@/api/errorText';
+import { showErrorToast } from '@/api/showErrorToast';
 import { SwitchRow } from '@/components/SwitchRow';
 import { showToast } from '@/components/toast';
 
@@ -22,7 +22,7 @@ export function SettingSwitchRow({ value, saveValue, ...rowProps }: SettingSwitc
     scope: SETTINGS_SCOPE,
     mutationFn: saveValue,
     onSuccess: () => showToast('Saved'),
-    onError: (error) => showToast(getErrorText(error), { tone: 'danger' }),
+    onError: showErrorToast,
   });
 
   return (

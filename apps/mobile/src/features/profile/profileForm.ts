@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Language, Me, ProfileRequest } from '@/api/generated';
+import { buildTextSchema } from '@/lib/buildTextSchema';
 import type { Coordinates } from '@/lib/geo';
 import { countCharacters } from '@/lib/text';
 
@@ -15,17 +16,11 @@ export interface ProfileLocation {
 }
 
 export const profileSchema = z.object({
-  display_name: z
-    .string()
-    .trim()
+  display_name: buildTextSchema(MAX_NAME_LENGTH)
     .min(1, 'Enter your name.')
     .refine(
       (name) => countCharacters(name) >= MIN_NAME_LENGTH,
       `Use at least ${MIN_NAME_LENGTH} characters.`,
-    )
-    .refine(
-      (name) => countCharacters(name) <= MAX_NAME_LENGTH,
-      `Use at most ${MAX_NAME_LENGTH} characters.`,
     ),
   languages: z
     .array(z.custom<Language>())

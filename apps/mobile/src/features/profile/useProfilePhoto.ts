@@ -13,7 +13,7 @@ interface ProfilePhoto {
   errorText: string | undefined;
   /** A null file removes the photo. */
   savePhoto: (file: LocalFile | null) => void;
-  retry: () => void;
+  retrySave: () => void;
 }
 
 /** Saves a photo at once. The file of a failed upload is kept for a retry until it is replaced. */
@@ -42,6 +42,6 @@ export function useProfilePhoto(): ProfilePhoto {
       deleteFailedFile();
       sendPhoto(file);
     },
-    retry: () => sendPhoto(failedFile),
+    retrySave: () => sendPhoto(failedFile),
   };
 }

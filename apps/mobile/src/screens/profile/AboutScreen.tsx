@@ -16,7 +16,7 @@ export function AboutScreen() {
   return (
     <ScreenLayout variant="pushed" title="About" isScrollable>
       <View style={styles.introduction}>
-        <Logo size={48} hasWordmark />
+        <Logo size={48} />
         <Text color="textSecondary" align="center">
           {'Swap books with readers near you.\nFree, with no ads.'}
         </Text>

@@ -33,7 +33,7 @@ const CONSEQUENCES = [
   {
     icon: MessageCircle,
     title: 'Messages you sent stay',
-    subtitle: 'Shown as from "Deleted reader"',
+    subtitle: 'Shown as from “Deleted reader”',
   },
 ];
 

@@ -21,7 +21,6 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>) {
   const me = useCurrentUser();
   const startEmailVerification = useStartEmailVerification();
   const signOutMutation = useMutation({ mutationFn: signOutWithConfirmation });
-  const hasEmail = me.email !== null;
 
   return (
     <ScreenLayout
@@ -48,19 +47,13 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>) {
             icon={Mail}
             title="Email"
             subtitle={me.email}
-            trailing={
-              me.is_email_verified ? (
-                <Badge label="Verified" tone="success" />
-              ) : (
-                <Badge label="Not verified" tone="warning" />
-              )
-            }
+            trailing={me.is_email_verified && <Badge label="Verified" tone="success" />}
           />
         )}
-        {hasEmail && !me.is_email_verified && (
+        {me.email !== null && !me.is_email_verified && (
           <ListRow icon={MailCheck} title="Verify your email" onPress={startEmailVerification} />
         )}
-        {hasEmail && (
+        {me.email !== null && (
           <ListRow
             icon={KeyRound}
             title="Change password"

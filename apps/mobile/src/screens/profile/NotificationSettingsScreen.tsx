@@ -11,9 +11,9 @@ import {
 } from '@/api/hooks/notificationPreferences';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { ListSkeleton } from '@/components/ListSkeleton';
 import { QueryStateView } from '@/components/QueryStateView';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { NotificationSettingsSkeleton } from '@/features/profile/NotificationSettingsSkeleton';
 import { SettingSwitchRow } from '@/features/profile/SettingSwitchRow';
 import { useStartEmailVerification } from '@/features/profile/useStartEmailVerification';
 import { NotificationPermissionBanner } from '@/push/NotificationPermissionBanner';
@@ -43,10 +43,7 @@ export function NotificationSettingsScreen() {
   return (
     <ScreenLayout variant="pushed" title="Notifications" isScrollable>
       <NotificationPermissionBanner />
-      <QueryStateView
-        query={preferencesQuery}
-        loadingView={<ListSkeleton leading="avatar" rowCount={5} />}
-      >
+      <QueryStateView query={preferencesQuery} loadingView={<NotificationSettingsSkeleton />}>
         {(preferences) => (
           <>
             <ListGroup title="On this phone" footnote="These arrive while Shelfhop is running.">

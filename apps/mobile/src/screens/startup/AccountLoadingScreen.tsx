@@ -1,11 +1,11 @@
 import { useMe } from '@/api/hooks/me';
-import { signOut } from '@/auth/session';
 import { Button } from '@/components/Button';
 import { QueryStateView } from '@/components/QueryStateView';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { signOutWithConfirmation } from '@/features/profile/signOutWithConfirmation';
 import { ListSkeleton } from '@/components/ListSkeleton';
 
-/** Shown when the phone has a session but no stored profile, as after a change of storage format. */
+/** Shown when the phone has a session but no stored profile, as after the cache is dropped. */
 export function AccountLoadingScreen() {
   const meQuery = useMe();
 
@@ -13,7 +13,9 @@ export function AccountLoadingScreen() {
     <ScreenLayout
       title="Shelfhop"
       isScrollable
-      footer={<Button label="Sign out" variant="ghost" onPress={() => void signOut()} />}
+      footer={
+        <Button label="Sign out" variant="ghost" onPress={() => void signOutWithConfirmation()} />
+      }
     >
       <QueryStateView
         query={meQuery}

@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
 import { ProfileSetupScreen } from '@/screens/profile/ProfileSetupScreen';
 import { buildMe } from '@tests/fixtures/users';
-import { pressButton } from '@tests/support/controls';
+import { pressButton, typeText } from '@tests/support/controls';
 import { getCurrentRoute, renderScreen } from '@tests/support/render';
 import { mockApi, respondWithError } from '@tests/support/server';
 
@@ -33,10 +34,20 @@ describe('profile setup', () => {
     expect(screen.getByText('Choose your city.')).toBeOnTheScreen();
   });
 
+  test('scrolls to a missing city', async () => {
+    await renderSetup();
+    await typeText('Name', 'Maya');
+    fireEvent(screen.getByText('City'), 'layout', { nativeEvent: { layout: { y: 240 } } });
+
+    await pressButton('Continue');
+
+    await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 240 }));
+  });
+
   test("saves the device's position with its city", async () => {
     const requests = mockApi('put', '/me', buildMe());
     await renderSetup();
-    fireEvent.changeText(screen.getByLabelText('Name'), ' Maya ');
+    await typeText('Name', ' Maya ');
     await pressButton(/Use my location/);
     await screen.findByText('Montevideo');
 
@@ -64,7 +75,7 @@ describe('editing the profile', () => {
   test('keeps a city that was chosen by hand without a position', async () => {
     const requests = mockApi('put', '/me', buildMe());
     await renderScreen(EditProfileScreen, { me: buildMe({ is_location_manual: true }) });
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Maya O.');
+    await typeText('Name', 'Maya O.');
 
     await pressButton('Save');
 
@@ -74,7 +85,7 @@ describe('editing the profile', () => {
 
   test('refuses a name of 41 characters', async () => {
     await renderScreen(EditProfileScreen);
-    fireEvent.changeText(screen.getByLabelText('Name'), 'a'.repeat(41));
+    await typeText('Name', 'a'.repeat(41));
 
     await pressButton('Save');
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getCurrentUserId } from '@/auth/sessionStore';
 import { OUTBOXES } from '@/outbox/outboxes';
@@ -9,7 +9,9 @@ import { AppearanceSettingsScreen } from '@/screens/profile/AppearanceSettingsSc
 import { BlockedUsersScreen } from '@/screens/profile/BlockedUsersScreen';
 import { NotificationSettingsScreen } from '@/screens/profile/NotificationSettingsScreen';
 import { PrivacySettingsScreen } from '@/screens/profile/PrivacySettingsScreen';
+import { AccountLoadingScreen } from '@/screens/startup/AccountLoadingScreen';
 import { buildMe, buildUserSummary, CURRENT_USER_ID } from '@tests/fixtures/users';
+import { pressButton, pressByRole } from '@tests/support/controls';
 import { renderScreen } from '@tests/support/render';
 import { buildPage, mockApi, respondWithError } from '@tests/support/server';
 
@@ -21,10 +23,6 @@ const PREFERENCES = {
   unread_email: true,
 };
 
-async function pressControl(role: 'button' | 'switch' | 'radio', name: string) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 afterEach(() => jest.restoreAllMocks());
 
 test('a notification switch sends only its own preference', async () => {
@@ -35,7 +33,7 @@ test('a notification switch sends only its own preference', async () => {
   });
   await renderScreen(NotificationSettingsScreen);
 
-  await pressControl('switch', 'Messages');
+  await pressByRole('switch', 'Messages');
 
   await screen.findByText('Saved');
   expect(requests[0]?.body).toEqual({ messages: false });
@@ -46,7 +44,7 @@ test('a switch moves back when its save fails', async () => {
   mockApi('patch', '/me/privacy', respondWithError(500, 'server_error'));
   await renderScreen(PrivacySettingsScreen);
 
-  await pressControl('switch', 'Pause my listings');
+  await pressByRole('switch', 'Pause my listings');
 
   await screen.findByText(/Something went wrong/);
   expect(
@@ -57,7 +55,7 @@ test('a switch moves back when its save fails', async () => {
 test('the appearance override is stored', async () => {
   await renderScreen(AppearanceSettingsScreen);
 
-  await pressControl('radio', 'Dark');
+  await pressByRole('radio', 'Dark');
 
   expect(await AsyncStorage.getItem('appearance')).toContain('"preference":"dark"');
 });
@@ -68,9 +66,9 @@ test('an unblocked user leaves the list', async () => {
   mockApi('get', '/blocks', () => buildPage(deletions.length === 0 ? [block] : []));
   await renderScreen(BlockedUsersScreen);
 
-  await pressControl('button', 'Unblock Ana Ruiz');
+  await pressButton('Unblock Ana Ruiz');
   await screen.findByText('Unblock Ana Ruiz?');
-  await pressControl('button', 'Unblock');
+  await pressButton('Unblock');
 
   expect(await screen.findByText('No one is blocked')).toBeOnTheScreen();
 });
@@ -87,29 +85,35 @@ describe('sign-out', () => {
     mockApi('post', '/auth/logout');
     await renderScreen(AccountScreen);
 
-    await pressControl('button', 'Sign out');
+    await pressButton('Sign out');
 
     await waitFor(() => expect(getCurrentUserId()).toBeNull());
   });
 
-  test('can be declined when it would discard an unsent write', async () => {
-    await renderScreen(AccountScreen);
-    jest.spyOn(OUTBOXES[0]!, 'getEntries').mockReturnValue([{} as never]);
+  test.each([
+    ['Account', AccountScreen],
+    ['account loading', AccountLoadingScreen],
+  ])(
+    'on the %s screen can be declined when it would discard an unsent write',
+    async (_name, Screen) => {
+      await renderScreen(Screen);
+      jest.spyOn(OUTBOXES[0]!, 'getEntries').mockReturnValue([{} as never]);
 
-    await pressControl('button', 'Sign out');
-    await screen.findByText('Sign out and lose 1 unsent change?');
-    await pressControl('button', 'Stay signed in');
+      await pressButton('Sign out');
+      await screen.findByText('Sign out and lose 1 unsent change?');
+      await pressButton('Stay signed in');
 
-    expect(getCurrentUserId()).toBe(CURRENT_USER_ID);
-  });
+      expect(getCurrentUserId()).toBe(CURRENT_USER_ID);
+    },
+  );
 });
 
 test('a failed account deletion is reported and keeps the session', async () => {
   mockApi('delete', '/me', respondWithError(500, 'server_error'));
   await renderScreen(AccountDeletionScreen);
 
-  await pressControl('button', 'Delete my account');
-  await pressControl('button', 'Delete for good');
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
 
   expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
   expect(getCurrentUserId()).toBe(CURRENT_USER_ID);
