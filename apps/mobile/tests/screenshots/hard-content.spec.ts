@@ -3,7 +3,7 @@ import { expect, test } from '../e2e/support/fixtures';
 import { createItem } from '../e2e/support/library';
 import { openScreen, selectTab } from '../e2e/support/navigation';
 import { callApi, createUser } from '../e2e/support/users';
-import { captureState } from './support/capture';
+import { captureSheet, captureState } from './support/capture';
 
 const BUENOS_AIRES = { city_id: 3435910, position: null };
 const LONG_TITLE =
@@ -77,6 +77,9 @@ test('long, unbroken, Japanese and Arabic text', async ({ openApp }) => {
   }
   await selectTab(page, 'Top readers');
   await captureState(page, 'top-readers');
+  await openScreen(page, 'Library', { kind: 'wanted' });
+  await captureSheet(page, 'item-menu', /^Options for/);
+  await captureSheet(page, 'delete-confirmation', /^Options for/, 'Delete');
 
   const conversationId = await openConversation(user, peer);
   const { id: exchangeId } = await callApi(peer, 'POST', '/exchanges', {

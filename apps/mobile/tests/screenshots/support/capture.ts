@@ -40,6 +40,7 @@ export async function captureState(page: Page, name: string, { waitsForContent =
 export async function captureSheet(page: Page, name: string, ...buttonNames: (string | RegExp)[]) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
+    await waitForStableLayout(page);
     for (const buttonName of buttonNames) {
       await page.getByRole('button', { name: buttonName, exact: true }).first().click();
     }
