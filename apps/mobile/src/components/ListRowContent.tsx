@@ -44,7 +44,7 @@ export function ListRowContent({
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </View>
       {value ? (
-        <Text variant="caption" numberOfLines={1} style={styles.value}>
+        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.value}>
           {value}
         </Text>
       ) : null}

@@ -42,7 +42,9 @@ export function SegmentedControl<Value extends string>({
   const { isNarrow } = useCompactWindow();
   const isTabList = role === 'tab';
   const digitCount = options.map(({ count }) => count ?? '').join('').length;
-  const isStacked = digitCount > (isNarrow ? 0 : MAX_INLINE_DIGIT_COUNT);
+  const isStacked =
+    options.every(({ count }) => count !== undefined) &&
+    digitCount > (isNarrow ? 0 : MAX_INLINE_DIGIT_COUNT);
 
   return (
     <View

@@ -7,7 +7,7 @@ import type { City } from './city';
 type Area = Pick<City, 'region' | 'country' | 'countryName'>;
 
 /** Cities and their districts, most populous first. A row is addressed by its index. */
-export class CityTable {
+class CityTable {
   /** Each row's names, separated by `|`. The first is the display name. */
   readonly names = cityColumns.names.split('\n');
   readonly areas = cityColumns.areas.split('\n').map(parseArea);

@@ -12,27 +12,24 @@ const KEYBOARD_CLEARANCE = 110;
 
 interface ManualEntryProps {
   notice: ReactNode;
-  /** For the small area above the batch's list. */
-  isFormFirst: boolean;
   warning?: string;
   onSubmit: (isbn: string) => void;
 }
 
-export function ManualEntry({ notice, isFormFirst, warning, onSubmit }: ManualEntryProps) {
+export function ManualEntry({ notice, warning, onSubmit }: ManualEntryProps) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      {!isFormFirst && notice}
+      {notice}
       <IsbnForm onSubmit={onSubmit} />
       {warning ? (
         <Text variant="caption" align="center">
           {warning}
         </Text>
       ) : null}
-      {isFormFirst && notice}
     </KeyboardAwareScrollView>
   );
 }

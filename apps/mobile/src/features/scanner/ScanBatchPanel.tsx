@@ -71,7 +71,11 @@ export function ScanBatchPanel({
           onPress={() => onExpandedChange(!isExpanded)}
           style={styles.title}
         >
-          <Text variant={isNarrow ? 'control' : 'subheading'} style={styles.titleText}>
+          <Text
+            variant={isNarrow ? 'control' : 'subheading'}
+            maxFontSizeMultiplier={1.3}
+            style={styles.titleText}
+          >
             {title}
           </Text>
           <Icon icon={isExpanded ? ChevronDown : ChevronUp} size={18} color="textSecondary" />

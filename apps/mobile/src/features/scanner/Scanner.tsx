@@ -99,8 +99,13 @@ export function Scanner({ store, initialMode, onSingleScan }: ScannerProps) {
           )}
           {status !== 'granted' && status !== 'loading' && (
             <ManualEntry
-              notice={<CameraNotice status={status} onRequestPermission={requestPermission} />}
-              isFormFirst={hasPanel}
+              notice={
+                <CameraNotice
+                  status={status}
+                  isCompact={hasPanel}
+                  onRequestPermission={requestPermission}
+                />
+              }
               warning={feedback?.color === 'success' ? undefined : feedback?.text}
               onSubmit={submitIsbn}
             />
