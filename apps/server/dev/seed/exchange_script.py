@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 import time_machine
 from django.utils import timezone
 
+from dev.seed.library import MAX_ITEM_AGE
 from shelfhop.accounts.models import User
 from shelfhop.catalog.models import Book
 from shelfhop.chat.models import MAX_SEQUENCE
@@ -78,10 +79,14 @@ def start_chat(first_user: User, second_user: User, *, age: timedelta) -> Iterat
 
 def create_offer(owner: User, book: Book) -> LibraryItem:
     """A new item, so that a seeded exchange does not reserve the item of a seeded match."""
-    return create_item(
+    item = create_item(
         owner=owner,
         item_id=uuid4(),
         book=book,
         kind=LibraryItem.Kind.OFFERED,
         condition=LibraryItem.Condition.GOOD,
     )
+    # Older than the items of seed_library, which therefore lead the owner's lists.
+    item.created_at -= MAX_ITEM_AGE
+    item.save(update_fields=["created_at"])
+    return item

@@ -14,6 +14,7 @@ from shelfhop.library.models import LibraryItem
 from shelfhop.library.services import build_item, create_items
 
 Kind = LibraryItem.Kind
+MAX_ITEM_AGE = timedelta(days=200)
 
 
 @dataclass(frozen=True)
@@ -111,7 +112,7 @@ def seed_library(users: SeedUsers) -> None:
 def backdate_items(name: str, items: list[LibraryItem]) -> None:
     """Spread `items` over past months in their order, so that lists by age mix owners."""
     generator = random.Random(name)
-    ages_in_days = sorted((generator.uniform(20, 200) for _ in items), reverse=True)
+    ages_in_days = sorted((generator.uniform(1, MAX_ITEM_AGE.days) for _ in items), reverse=True)
     for item, age_in_days in zip(items, ages_in_days, strict=True):
         item.created_at = timezone.now() - timedelta(days=age_in_days)
     LibraryItem.objects.bulk_update(items, ["created_at"])
