@@ -8,7 +8,14 @@ import { getVisibleBounds } from '@/lib/mercator';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { findPlaceNames, isClearOfEdges, isRingLabelCovered, selectRingRadiiKm } from './landmarks';
+import { CenterPin } from './CenterPin';
+import {
+  avoidCenterPin,
+  findPlaceNames,
+  isClearOfEdges,
+  isRingLabelCovered,
+  selectRingRadiiKm,
+} from './landmarks';
 import { MapCredit } from './MapCredit';
 import { MapLabel } from './MapLabel';
 import { findTilePackAt, findTilePackInBounds, MIN_ZOOM } from './tilePacks';
@@ -19,6 +26,8 @@ interface BaseMapProps extends Pick<MapSurfaceProps, 'camera' | 'size' | 'maxZoo
   ringCenter: Coordinates | undefined;
   markers?: readonly MapMarker[];
   circles?: readonly MapCircle[];
+  /** Draws a pin in the center, with this accessibility label. */
+  pinLabel?: string;
   /** Height at the bottom that other views cover. */
   bottomInset?: number;
   /** Without it, the map is not interactive. */
@@ -33,6 +42,7 @@ export function BaseMap({
   ringCenter,
   markers = [],
   circles = [],
+  pinLabel,
   bottomInset = 0,
   onCameraChange,
   onPress,
@@ -62,7 +72,7 @@ export function BaseMap({
     .filter(({ position }) => onCameraChange || isClearOfEdges(position, camera, size));
   const placeLabels: MapMarker[] = placeNames.map(({ name, position }) => ({
     id: `place:${position.lat},${position.lng}:${scheme}`,
-    position,
+    position: pinLabel ? avoidCenterPin(position, camera) : position,
     view: <MapLabel text={name} />,
   }));
 
@@ -83,6 +93,7 @@ export function BaseMap({
           onPress={onPress}
         />
       </View>
+      {pinLabel ? <CenterPin accessibilityLabel={pinLabel} /> : null}
       <View style={[styles.credit, { bottom: bottomInset }]}>
         <MapCredit hasTiles={tilePack !== undefined} />
       </View>

@@ -4,7 +4,6 @@ import type { MapCamera } from '@/device/mapSurface';
 import { type Coordinates, isSamePosition } from '@/lib/geo';
 
 import { BaseMap } from './BaseMap';
-import { CenterPin } from './CenterPin';
 import { MapFrame } from './MapFrame';
 import { findPinRingCenter, getPinCamera, PIN_MAX_ZOOM } from './pinCamera';
 
@@ -28,17 +27,15 @@ export function PinPickerMap({ initialPosition, onChange }: PinPickerMapProps) {
   return (
     <MapFrame>
       {(size) => (
-        <>
-          <BaseMap
-            camera={camera}
-            size={size}
-            maxZoom={PIN_MAX_ZOOM}
-            ringCenter={ringCenter}
-            onCameraChange={moveCamera}
-            onPress={(center) => moveCamera({ center, zoom: camera.zoom })}
-          />
-          <CenterPin accessibilityLabel="Pin. Drag or tap the map to move it." />
-        </>
+        <BaseMap
+          camera={camera}
+          size={size}
+          maxZoom={PIN_MAX_ZOOM}
+          ringCenter={ringCenter}
+          onCameraChange={moveCamera}
+          onPress={(center) => moveCamera({ center, zoom: camera.zoom })}
+          pinLabel="Pin. Drag or tap the map to move it."
+        />
       )}
     </MapFrame>
   );

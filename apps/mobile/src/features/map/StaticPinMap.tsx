@@ -5,7 +5,6 @@ import type { Coordinates } from '@/lib/geo';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { BaseMap } from './BaseMap';
-import { CenterPin } from './CenterPin';
 import { MapFrame } from './MapFrame';
 import { findPinRingCenter, getPinCamera, PIN_MAX_ZOOM } from './pinCamera';
 
@@ -49,16 +48,15 @@ export function StaticPinMap({
             maxZoom={PIN_MAX_ZOOM}
             ringCenter={ringCenter}
             circles={isApproximate ? [area] : []}
+            pinLabel={isApproximate ? undefined : accessibilityLabel}
           />
-          {isApproximate ? (
+          {isApproximate && (
             <View
               accessible
               role="img"
               aria-label={accessibilityLabel}
               style={styles.description}
             />
-          ) : (
-            <CenterPin accessibilityLabel={accessibilityLabel} />
           )}
         </>
       )}

@@ -3,6 +3,7 @@ import { getCityTable } from '@/features/cities/cityTable';
 import type { Coordinates } from '@/lib/geo';
 import {
   containsPosition,
+  getOffsetPosition,
   getVisibleBounds,
   getWorldSize,
   projectDistance,
@@ -19,6 +20,7 @@ export interface PlaceName {
 const MAX_PLACE_NAME_COUNT = 24;
 const PLACE_NAME_SPACING = { x: 120, y: 44 };
 const RING_LABEL_SPACING = { x: 70, y: 20 };
+const PIN_LABEL_SPACING = { x: 50, y: 36 };
 const RING_RADII_KM = [0.5, 1, 2, 3, 5, 10, 15, 25, 50, 100];
 const MIN_RING_SPACING_POINTS = 44;
 // Half of a label's height, plus the credit along the bottom edge.
@@ -62,6 +64,13 @@ export function isRingLabelCovered(
 export function isClearOfEdges(position: Coordinates, camera: MapCamera, size: MapSize): boolean {
   const innerSize = { width: size.width, height: size.height - 2 * EDGE_MARGIN_POINTS };
   return containsPosition(getVisibleBounds(camera, innerSize), position);
+}
+
+/** Moves a label that the pin in the camera's center would cover to just below that pin. */
+export function avoidCenterPin(position: Coordinates, camera: MapCamera): Coordinates {
+  return areLabelsOverlapping(position, camera.center, camera.zoom, PIN_LABEL_SPACING)
+    ? getOffsetPosition(camera, { x: 0, y: PIN_LABEL_SPACING.y })
+    : position;
 }
 
 function areLabelsOverlapping(

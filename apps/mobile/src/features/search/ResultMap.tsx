@@ -1,5 +1,5 @@
 import { memo, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { getErrorText } from '@/api/errorText';
 import type { MapCell } from '@/api/generated';
@@ -12,6 +12,7 @@ import { ClusterMap } from '@/features/map/ClusterMap';
 import { type Coordinates, isSamePosition } from '@/lib/geo';
 import { useIsOnline } from '@/lib/useIsOnline';
 import { spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { CellResultsCard } from './CellResultsCard';
 import { EmptyMapCard } from './EmptyMapCard';
@@ -27,6 +28,7 @@ interface ResultMapProps extends SearchViewProps {
 export const ResultMap = memo(function ResultMap({ topInset, ...search }: ResultMapProps) {
   const { text, filters } = search;
   const ownPosition = useCurrentUser().position;
+  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const bottomClearance = useBottomPadding();
   const criteria = buildSearchCriteria(text, filters);
@@ -59,6 +61,13 @@ export const ResultMap = memo(function ResultMap({ topInset, ...search }: Result
           insets={{ top: topInset, bottom: bottomClearance + overlayHeight }}
         />
       )}
+      {isOnline && mapQuery.isLoading && (
+        <ActivityIndicator
+          aria-label="Loading"
+          color={colors.accentText}
+          style={[styles.spinner, { top: topInset + spacing.lg }]}
+        />
+      )}
       <View
         style={[styles.overlay, { bottom: bottomClearance }]}
         onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
@@ -80,5 +89,6 @@ export const ResultMap = memo(function ResultMap({ topInset, ...search }: Result
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  spinner: { position: 'absolute', alignSelf: 'center' },
   overlay: { position: 'absolute', left: spacing.lg, right: spacing.lg, gap: spacing.sm },
 });

@@ -25,14 +25,14 @@ export function SearchMapLayout({
   ...search
 }: SearchMapLayoutProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const controlsTop = useSafeAreaInsets().top + spacing.md;
   const [controlsHeight, setControlsHeight] = useState(0);
 
   return (
     <View style={styles.screen}>
-      <ResultMap {...search} topInset={controlsHeight} />
+      <ResultMap {...search} topInset={controlsTop + controlsHeight} />
       <View
-        style={[styles.controls, { paddingTop: insets.top + spacing.md }]}
+        style={[styles.controls, { top: controlsTop }]}
         onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
       >
         <View style={styles.fieldRow}>
@@ -49,7 +49,6 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   controls: {
     position: 'absolute',
-    top: 0,
     left: 0,
     right: 0,
     gap: spacing.lg,

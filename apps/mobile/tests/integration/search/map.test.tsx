@@ -66,3 +66,13 @@ test('the map hides its clusters while offline', async () => {
   expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: '2 books here' })).toBeNull();
 });
+
+test('the map shows that it is loading', async () => {
+  mockApi('get', '/search', buildSearchPage([buildSearchResult('Emma')]));
+  mockApi('get', '/search/map', () => new Promise(() => {}));
+  await renderScreen(SearchScreen);
+
+  await pressByRole('tab', 'Map');
+
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+});

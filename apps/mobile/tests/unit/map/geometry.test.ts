@@ -9,6 +9,7 @@ import {
   zoomViewport,
 } from '@/device/tileGrid/viewport';
 import { buildClusterIndex, fitCamera, getClusters } from '@/features/map/clusters';
+import { avoidCenterPin } from '@/features/map/landmarks';
 import { getDistanceKm, roundCoordinates } from '@/lib/geo';
 import { containsPosition, getVisibleBounds } from '@/lib/mercator';
 
@@ -75,4 +76,8 @@ test('the fitted camera shows every position', () => {
   const bounds = getVisibleBounds(fitCamera(positions, SIZE, { top: 160, bottom: 90 }), SIZE);
 
   expect(positions.filter((position) => !containsPosition(bounds, position))).toEqual([]);
+});
+
+test('a label under the center pin moves south of it', () => {
+  expect(avoidCenterPin(CENTER, { center: CENTER, zoom: 12 }).lat).toBeLessThan(CENTER.lat);
 });
