@@ -16,15 +16,18 @@ export function PostByline({ author, createdAt }: PostBylineProps) {
       <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
         {author.display_name}
       </Text>
-      <Text variant="mono" style={styles.time}>
-        {formatElapsedTime(createdAt)}
-      </Text>
+      <Text variant="mono">{formatElapsedTime(createdAt)}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  byline: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  time: { flexShrink: 0 },
+  byline: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   name: { flexShrink: 1 },
 });

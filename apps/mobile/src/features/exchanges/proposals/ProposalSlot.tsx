@@ -5,6 +5,7 @@ import type { ItemSummary } from '@/api/generated';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useCompactWindow } from '@/components/useCompactWindow';
 import { BookCover } from '@/features/books/BookCover';
 import { createStyles } from '@/theme/createStyles';
 import { coverWidths, radii, spacing } from '@/theme/metrics';
@@ -18,6 +19,15 @@ interface ProposalSlotProps {
 
 export function ProposalSlot({ label, item, isSelected, onPress }: ProposalSlotProps) {
   const styles = useStyles();
+  // In a narrow window, a cover would leave the title too little room for a long word.
+  const { isNarrow } = useCompactWindow();
+  const cover = item ? (
+    <BookCover book={item.book} width={coverWidths.thumbnail} />
+  ) : (
+    <View style={styles.emptyCover}>
+      <Icon icon={Plus} size={16} color="textSecondary" />
+    </View>
+  );
 
   return (
     <Touchable
@@ -26,19 +36,13 @@ export function ProposalSlot({ label, item, isSelected, onPress }: ProposalSlotP
       onPress={onPress}
       style={[styles.slot, isSelected && styles.selectedSlot]}
     >
-      {item ? (
-        <BookCover book={item.book} width={coverWidths.thumbnail} />
-      ) : (
-        <View style={styles.emptyCover}>
-          <Icon icon={Plus} size={16} color="textSecondary" />
-        </View>
-      )}
+      {!isNarrow && cover}
       <View style={styles.text}>
         <Text variant="label" color={isSelected ? 'accentText' : 'textSecondary'} numberOfLines={1}>
           {label}
         </Text>
         <Text variant="control" color={item ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
-          {item?.book.title ?? 'Choose'}
+          {item?.book.title ?? 'Choose a book'}
         </Text>
       </View>
     </Touchable>
