@@ -6,6 +6,7 @@ import { callApi } from '../e2e/support/users';
 import { captureSheet, captureState } from './support/capture';
 import {
   createUserInEmptyCity,
+  findConversation,
   findListing,
   findOwnItem,
   getSeedUser,
@@ -20,6 +21,10 @@ test('home and matches', async ({ openApp }) => {
   await captureState(page, 'matches');
   await page.getByRole('group', { name: 'Match with Tom Berg' }).scrollIntoViewIfNeeded();
   await captureState(page, 'matches-one-way');
+  await page.getByRole('group', { name: 'Match with Tom Berg' }).hover();
+  await page.mouse.wheel(0, 10_000);
+  await expect(page.getByText("That's all")).toBeInViewport();
+  await captureState(page, 'matches-end');
 });
 
 test('search', async ({ openApp }) => {
@@ -30,6 +35,7 @@ test('search', async ({ openApp }) => {
   await captureSheet(page, 'search-genre-sheet', /^Genre/);
   await captureSheet(page, 'search-language-sheet', /^Language/);
   await captureSheet(page, 'search-condition-sheet', /^Condition/);
+  await captureSheet(page, 'search-mode-sheet', /^Swap or gift/);
 
   await selectTab(page, 'Map');
   await expect(page.getByRole('button', { name: /books here/ }).first()).toBeVisible();
@@ -38,6 +44,14 @@ test('search', async ({ openApp }) => {
   await pressButton(page, '1 book here');
   await captureState(page, 'map-selection');
   await pressButton(page, 'Show list');
+
+  await page.getByRole('searchbox').fill('austin');
+  await page.getByRole('searchbox').press('Enter');
+  await expect(page.getByText('Similar spellings')).toBeVisible();
+  await captureState(page, 'search-corrected');
+  await page.getByRole('searchbox').clear();
+  await expect(page.getByRole('heading', { name: 'Recent' })).toBeVisible();
+  await captureState(page, 'search-recent');
 
   await page.getByRole('searchbox').fill('zzyzx');
   await expect(page.getByRole('button', { name: 'Add to wanted' })).toBeVisible();
@@ -66,6 +80,9 @@ test('listings and user profiles', async ({ openApp }) => {
     itemId: (await findOwnItem('offered', 'Frankenstein')).id,
   });
   await captureState(page, 'listing-own-reserved');
+  const { exchange } = await findConversation('Luis Prado');
+  await openScreen(page, 'ListingDetail', { itemId: exchange.give_item_id });
+  await captureState(page, 'listing-gone');
   await openScreen(page, 'ListingDetail', { itemId: listing.owner.id });
   await captureState(page, 'listing-unavailable');
 

@@ -1,8 +1,8 @@
-import { SERVER_URL } from '../e2e/support/addresses';
+import { PREVIEW_URL, SERVER_URL } from '../e2e/support/addresses';
 import { getButton, pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
 import { waitForContent } from '../e2e/support/layout';
-import { openScreen } from '../e2e/support/navigation';
+import { openScreen, selectTab } from '../e2e/support/navigation';
 import { captureState } from './support/capture';
 import { findCommunity, findConversation, findListing, getSeedUser } from './support/data';
 
@@ -40,6 +40,9 @@ test('loading', async ({ openApp }) => {
     await openScreen(page, screen, params);
     await captureState(page, `${name}-loading`, { waitsForContent: false });
   }
+  await openScreen(page, 'Search');
+  await selectTab(page, 'Map');
+  await captureState(page, 'map-loading', { waitsForContent: false });
 });
 
 test('a server error', async ({ openApp }) => {
@@ -51,6 +54,10 @@ test('a server error', async ({ openApp }) => {
     await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
     await captureState(page, `${name}-error`);
   }
+  await openScreen(page, 'Search');
+  await selectTab(page, 'Map');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureState(page, 'map-error');
 });
 
 test('account loading', async ({ openApp }) => {
@@ -84,9 +91,17 @@ test('offline after a start on Home', async ({ openApp }) => {
   const page = await openApp(await getSeedUser());
   await expect(page.getByRole('group', { name: /^Match with/ }).first()).toBeVisible();
   await waitForContent(page);
+  // A phone has the map tiles installed, so the preview's own files must still load.
+  await page.route(`${PREVIEW_URL}/**`, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
   await page.context().setOffline(true);
   for (const [name, screen, params] of await listDataScreens()) {
     await openScreen(page, screen, params);
     await captureState(page, `${name}-offline`);
   }
+  await openScreen(page, 'Search');
+  await selectTab(page, 'Map');
+  await captureState(page, 'map-offline');
+  await page.unrouteAll({ behavior: 'wait' });
 });
