@@ -37,7 +37,7 @@ test('a notification switch sends only its own preference', async () => {
 
   await screen.findByText('Saved');
   expect(requests[0]?.body).toEqual({ messages: false });
-  expect(screen.getByRole('switch', { name: 'Messages' })).not.toBeChecked();
+  expect(await screen.findByRole('switch', { name: 'Messages', checked: false })).toBeOnTheScreen();
 });
 
 test('a switch moves back when its save fails', async () => {
