@@ -147,6 +147,8 @@ DATABASES["default"].setdefault("OPTIONS", {}).update(
     pool={"min_size": 1, "max_size": HTTP_THREAD_COUNT + SOCKET_THREAD_COUNT, "timeout": 10},
     # Every query is short, so JIT compilation only adds time. The page cost is that of an SSD.
     options="-c jit=off -c random_page_cost=1.1",
+    # Prepares on the first run. It applies only to the cursor of `core/compiled/statements.py`.
+    prepare_threshold=0,
 )
 
 REDIS_URL = env.str("REDIS_URL")

@@ -1,11 +1,14 @@
 from uuid import UUID
 
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef, QuerySet
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import Token
 
-from shelfhop.accounts.models import User
+from shelfhop.accounts.models import User, select_blocked_user_ids
+from shelfhop.core.compiled.queries import prepare_query
 from shelfhop.core.errors import NotAuthenticatedError
 
 SESSION_ID_CLAIM = "session_id"
@@ -23,11 +26,18 @@ def decode_session_id(encoded_token: str, token_class: type[Token]) -> UUID:
         raise NotAuthenticatedError from error
 
 
+@prepare_query
+def select_session_user(*, session_id: UUID) -> QuerySet[User]:
+    return User.objects.filter(device_sessions=session_id, is_active=True).annotate(
+        blocked_user_ids=ArraySubquery(select_blocked_user_ids(OuterRef("id")))
+    )
+
+
 def get_session_user(session_id: UUID) -> User:
-    try:
-        return User.objects.get(device_sessions=session_id, is_active=True)
-    except User.DoesNotExist as error:
-        raise NotAuthenticatedError from error
+    user = select_session_user(session_id=session_id).fetch_first()
+    if user is None:
+        raise NotAuthenticatedError
+    return user
 
 
 class SessionJWTAuthentication(JWTAuthentication):

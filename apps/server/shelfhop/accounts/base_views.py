@@ -1,13 +1,12 @@
 from collections.abc import Iterable
 from typing import Any, cast
 
-from django.db.models import QuerySet
 from rest_framework.generics import GenericAPIView
 from rest_framework.response import Response
 from rest_framework.serializers import Serializer
 
 from shelfhop.accounts.models import User
-from shelfhop.core.pagination import DEFAULT_PAGE_SIZE
+from shelfhop.core.pagination import DEFAULT_PAGE_SIZE, Pageable, Row
 from shelfhop.core.serialization import serialize_instance, validate_data
 
 
@@ -30,6 +29,9 @@ class ApiView(GenericAPIView[Any]):
     def validate_query(self, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
         return validate_data(serializer_class, self.request.query_params)
 
+    def read_page(self, query: Pageable[Row]) -> list[Row]:
+        return cast("list[Row]", self.paginate_queryset(query))  # type: ignore[arg-type]
+
     def build_response(
         self, serializer_class: type[Serializer[Any]], instance: object, *, status: int = 200
     ) -> Response:
@@ -39,16 +41,16 @@ class ApiView(GenericAPIView[Any]):
     def build_list_response(
         self, serializer_class: type[Serializer[Any]], rows: Iterable[object]
     ) -> Response:
-        """Respond with `rows` as one page, and the cursor of an earlier `paginate_queryset`."""
+        """Respond with `rows` as one page, and the cursor of an earlier `read_page`."""
         viewer = self.request.user
         return self.get_paginated_response(
             [serialize_instance(serializer_class, row, viewer=viewer) for row in rows]
         )
 
     def build_page_response(
-        self, serializer_class: type[Serializer[Any]], queryset: QuerySet[Any]
+        self, serializer_class: type[Serializer[Any]], query: Pageable[Any]
     ) -> Response:
-        return self.build_list_response(serializer_class, self.paginate_queryset(queryset) or [])
+        return self.build_list_response(serializer_class, self.read_page(query))
 
 
 class GuestApiView(ApiView):

@@ -6,7 +6,7 @@ from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
-from django.db.models import F, Q
+from django.db.models import Case, F, OuterRef, Q, When
 from django.db.models.functions import Lower
 
 from shelfhop.cities.geometry import Cell
@@ -21,7 +21,7 @@ class UserQuerySet(models.QuerySet["User"]):
     def visible_to(self, user: "User") -> Self:
         """Users with a profile who are not deleted, suspended, or blocked in either direction."""
         return self.filter(is_active=True, city_id__gt=NO_CITY_ID).exclude(
-            id__in=user.blocked_user_ids
+            id__any=user.blocked_user_ids
         )
 
 
@@ -102,13 +102,13 @@ class User(UUIDModel, AbstractBaseUser, PermissionsMixin):
         return Cell(self.cell_lat, self.cell_lng)
 
     @cached_property
-    def blocked_user_ids(self) -> frozenset[UUID]:
-        """Users blocked in either direction, read once for this instance (one request)."""
-        blocks = Block.objects.filter(Q(blocker_id=self.id) | Q(blocked_id=self.id))
-        return frozenset(
-            blocked_id if blocker_id == self.id else blocker_id
-            for blocker_id, blocked_id in blocks.values_list("blocker_id", "blocked_id")
-        )
+    def blocked_user_ids(self) -> list[UUID]:
+        """Read once for this instance. Authentication reads them with the request's user."""
+        return list(select_blocked_user_ids(self.id))
+
+    @property
+    def own_and_blocked_ids(self) -> list[UUID]:
+        return [self.id, *self.blocked_user_ids]
 
 
 class DeviceSession(UUIDModel):
@@ -147,3 +147,10 @@ class Block(UUIDModel):
             models.UniqueConstraint(fields=["blocker", "blocked"], name="block_unique"),
             models.CheckConstraint(condition=~Q(blocker=F("blocked")), name="block_other_user"),
         )
+
+
+def select_blocked_user_ids(user_id: UUID | OuterRef) -> models.QuerySet[Block, UUID]:
+    """Select the users who have a block with `user_id`, in either direction."""
+    other_user_id = Case(When(blocker=user_id, then="blocked"), default="blocker")
+    blocks = Block.objects.filter(Q(blocker=user_id) | Q(blocked=user_id))
+    return blocks.values_list(other_user_id, flat=True)

@@ -13,16 +13,15 @@ from shelfhop.catalog.models import (
     MAX_AUTHOR_LENGTH,
     MAX_TITLE_LENGTH,
     Book,
-    SearchWord,
     Work,
 )
 from shelfhop.catalog.provider import BookData
 from shelfhop.catalog.words import build_search_words
 from shelfhop.catalog.work_keys import build_work_key
+from shelfhop.core.bulk_insert import insert_instances
 from shelfhop.core.text import build_search_text, normalize_text
 
 ID_NAMESPACE = UUID("6f1c1f0e-5b0a-4d0c-9a55-3f2f7f6d8b21")
-INSERT_BATCH_SIZE = 2000
 
 
 def store_provider_books(book_data_list: Sequence[BookData]) -> list[Book]:
@@ -48,15 +47,9 @@ def store_books(
 def insert_books(books: list[Book]) -> None:
     # Rows are inserted in key order to avoid a deadlock between overlapping inserts.
     works = {book.work_id: book.work for book in books}
-    Work.objects.bulk_create(
-        [works[work_id] for work_id in sorted(works)], INSERT_BATCH_SIZE, ignore_conflicts=True
-    )
-    Book.objects.bulk_create(
-        sorted(books, key=lambda book: book.id), INSERT_BATCH_SIZE, ignore_conflicts=True
-    )
-    SearchWord.objects.bulk_create(
-        build_search_words(books), INSERT_BATCH_SIZE, ignore_conflicts=True
-    )
+    insert_instances([works[work_id] for work_id in sorted(works)], ignore_conflicts=True)
+    insert_instances(sorted(books, key=lambda book: book.id), ignore_conflicts=True)
+    insert_instances(build_search_words(books), ignore_conflicts=True)
 
 
 def build_work(book_data: BookData, *, creator_id: UUID | None) -> Work:

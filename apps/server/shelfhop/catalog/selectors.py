@@ -1,10 +1,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from django.db.models import Q
-from django.shortcuts import get_object_or_404
+from django.db.models import Q, QuerySet
 
 from shelfhop.catalog.models import Book
+from shelfhop.core.compiled.queries import prepare_query
 
 # Bounds the cost of a query such as "the", which matches most titles.
 MAX_CANDIDATE_COUNT = 200
@@ -13,7 +13,12 @@ BOOK_FIELDS = ("work", "isbn13", "title", "authors", "language", "genres", "cove
 
 
 def get_book(book_id: UUID) -> Book:
-    return get_object_or_404(Book, id=book_id)
+    return select_book(book_id=book_id).fetch_one()
+
+
+@prepare_query
+def select_book(*, book_id: UUID) -> QuerySet[Book]:
+    return Book.objects.filter(id=book_id)
 
 
 def get_provider_books_by_isbn(isbn13s: Sequence[str]) -> dict[str | None, Book]:

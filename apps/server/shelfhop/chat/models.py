@@ -15,7 +15,7 @@ MAX_SEQUENCE = 2**31 - 1
 class ConversationQuerySet(models.QuerySet["Conversation"]):
     def visible_to(self, user: User) -> Self:
         """Blocks do not apply here or to messages: history stays readable."""
-        return self.filter(Q(first_user=user) | Q(second_user=user))
+        return self.filter(Q(first_user=user.id) | Q(second_user=user.id))
 
 
 class Conversation(UUIDModel):
@@ -89,7 +89,7 @@ class Message(UUIDModel):
 
 class ParticipantQuerySet(models.QuerySet["Participant"]):
     def visible_to(self, user: User) -> Self:
-        return self.filter(user=user)
+        return self.filter(user=user.id)
 
 
 class Participant(models.Model):

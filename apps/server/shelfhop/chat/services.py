@@ -11,7 +11,7 @@ from shelfhop.accounts.models import User
 from shelfhop.chat.errors import ConversationClosedError
 from shelfhop.chat.events import MESSAGE_NEW, MESSAGE_READ
 from shelfhop.chat.models import Conversation, Message, Participant
-from shelfhop.chat.selectors import is_conversation_open
+from shelfhop.chat.selectors import is_conversation_open, select_conversation, select_message
 from shelfhop.core.errors import InvalidInputError, NotFoundError
 from shelfhop.core.rate_limits import enforce_rate_limit
 from shelfhop.core.socket_events import publish_event
@@ -52,7 +52,7 @@ def send_message(*, user: User, message_id: UUID, conversation_id: UUID, body: s
     """A repeated `message_id` returns the stored message and changes nothing."""
     enforce_rate_limit("message", user.id)
     conversation = lock_conversation(conversation_id=conversation_id, user=user)
-    if stored_message := Message.objects.filter(id=message_id).first():
+    if stored_message := select_message(message_id=message_id).fetch_first():
         if (stored_message.sender_id, stored_message.conversation_id) != (user.id, conversation_id):
             raise NotFoundError
         return stored_message
@@ -117,8 +117,9 @@ def remove_message(*, message: Message) -> None:
 
 
 def lock_conversation(*, conversation_id: UUID, user: User) -> Conversation:
-    conversations = Conversation.objects.visible_to(user).select_for_update(no_key=True)
-    return conversations.get(id=conversation_id)
+    return select_conversation(
+        user=user, conversation_id=conversation_id, is_locked=True
+    ).fetch_one()
 
 
 def append_message(message: Message) -> None:

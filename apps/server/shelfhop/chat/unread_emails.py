@@ -53,7 +53,7 @@ def send_unread_email(*, user_id: UUID, participants: QuerySet[Participant]) -> 
         return
     peer_names = list(
         participants.filter(peer__is_active=True)
-        .exclude(peer_id__in=user.blocked_user_ids)
+        .exclude(peer__any=user.blocked_user_ids)
         .order_by("-last_message_at")
         .values_list("peer__display_name", flat=True)
     )

@@ -1,19 +1,13 @@
-from django.db.models import BigIntegerField, Func
+from django.db.models import BigIntegerField, F
 from django.db.models.expressions import CombinedExpression
+from django.db.models.functions import Cast
 
-from shelfhop.cities.geometry import Cell, compute_cell_size
-
-
-class SquaredOffset(Func):
-    """One node, because the ORM resolves and compiles each arithmetic operator separately."""
-
-    template = "POWER((%(expressions)s - (%(origin)d)) * %(cell_length)d, 2)::bigint"
-    output_field = BigIntegerField()
+from shelfhop.cities.geometry import Projection
 
 
-def build_squared_distance_expression(origin: Cell) -> CombinedExpression:
-    """Measure from `origin` to a row's `cell_lat` and `cell_lng`, in distance units of 10 m."""
-    cell_height, cell_width = compute_cell_size(origin)
-    north = SquaredOffset("cell_lat", origin=origin.lat, cell_length=cell_height)
-    east = SquaredOffset("cell_lng", origin=origin.lng, cell_length=cell_width)
-    return north + east
+def build_squared_distance_expression(projection: Projection) -> CombinedExpression:
+    """Measure from the origin to a row's `cell_lat` and `cell_lng`, in distance units of 10 m."""
+    lat, lng, cell_height, cell_width = (Cast(value, BigIntegerField()) for value in projection)
+    north = (F("cell_lat") - lat) * cell_height
+    east = (F("cell_lng") - lng) * cell_width
+    return north * north + east * east

@@ -14,6 +14,18 @@ class Cell(NamedTuple):
     lng: int
 
 
+class Projection(NamedTuple):
+    """An origin, and the size of the cells around it in distance units of 10 m.
+
+    This flat projection orders by distance in integers, within 1% of haversine at 50 km.
+    """
+
+    lat: int
+    lng: int
+    cell_height: int
+    cell_width: int
+
+
 def round_to_cell(lat: float, lng: float) -> Cell:
     return Cell(round(lat * CELLS_PER_DEGREE), round(lng * CELLS_PER_DEGREE))
 
@@ -34,10 +46,6 @@ def compute_distance_km(origin: Cell, target: Cell) -> float:
     return 2 * EARTH_RADIUS_KM * math.asin(min(1.0, math.sqrt(haversine)))
 
 
-def compute_cell_size(origin: Cell) -> tuple[int, int]:
-    """Return the height and width of the cells around `origin`, in distance units of 10 m.
-
-    This flat projection orders by distance in integers, within 1% of haversine at 50 km.
-    """
+def build_projection(origin: Cell) -> Projection:
     width = round(CELL_HEIGHT * math.cos(math.radians(convert_to_degrees(origin.lat))))
-    return CELL_HEIGHT, max(1, width)
+    return Projection(origin.lat, origin.lng, CELL_HEIGHT, max(1, width))

@@ -18,8 +18,8 @@ MAX_BOARD_POST_LENGTH = 500
 class CommunityQuerySet(models.QuerySet["Community"]):
     def visible_to(self, user: User) -> Self:
         """A block with the admin hides a community from everyone but its members."""
-        joined_ids = Membership.objects.filter_active().filter(user=user).values("community")
-        return self.filter(~Q(admin_id__in=user.blocked_user_ids) | Q(id__in=joined_ids))
+        joined_ids = Membership.objects.filter_active().filter(user=user.id).values("community")
+        return self.filter(~Q(admin__any=user.blocked_user_ids) | Q(id__in=joined_ids))
 
 
 class Community(UUIDModel):
@@ -59,7 +59,7 @@ class Community(UUIDModel):
 
 class MembershipQuerySet(models.QuerySet["Membership"]):
     def visible_to(self, user: User) -> Self:
-        return self.filter(user__is_active=True).exclude(user_id__in=user.blocked_user_ids)
+        return self.filter(user__is_active=True).exclude(user__any=user.blocked_user_ids)
 
     def filter_active(self) -> Self:
         return self.filter(state=Membership.State.ACTIVE)
@@ -112,8 +112,8 @@ def build_post_visibility_filter(user: User) -> Q:
     """A hidden post stays visible to its author, who is told that it is hidden."""
     return (
         Q(is_removed=False, author__is_active=True)
-        & (Q(is_hidden=False) | Q(author=user))
-        & ~Q(author_id__in=user.blocked_user_ids)
+        & (Q(is_hidden=False) | Q(author=user.id))
+        & ~Q(author__any=user.blocked_user_ids)
     )
 
 
@@ -128,8 +128,8 @@ class BoardPostQuerySet(models.QuerySet["BoardPost"]):
     def visible_to(self, user: User) -> Self:
         return self.filter(
             build_post_visibility_filter(user),
-            build_moderated_filter() | Q(author=user),
-            community__memberships__user=user,
+            build_moderated_filter() | Q(author=user.id),
+            community__memberships__user=user.id,
             community__memberships__state=Membership.State.ACTIVE,
         )
 

@@ -22,7 +22,7 @@ def notify_new_admin(community: Community) -> None:
 def notify_board_post(post: BoardPost) -> None:
     recipient_ids = (
         post.community.memberships.filter_active()
-        .exclude(user_id__in={post.author_id, *post.author.blocked_user_ids})
+        .exclude(user__any=post.author.own_and_blocked_ids)
         .values_list("user_id", flat=True)
     )
     verb = "is seeking" if post.kind == BoardPost.Kind.SEEKING else "has"

@@ -8,13 +8,15 @@ from datetime import timedelta
 from typing import NamedTuple, cast
 from uuid import UUID
 
-from django.db.models import Count
+from django.db.models import Count, QuerySet
 from django.utils import timezone
 from redis import RedisError
 
 from shelfhop.accounts.models import User
-from shelfhop.communities.models import Community, build_moderated_filter
+from shelfhop.accounts.selectors import USER_IDENTITY_FIELDS
+from shelfhop.communities.models import Community, Membership, build_moderated_filter
 from shelfhop.communities.selectors import get_joined_community
+from shelfhop.core.compiled.queries import prepare_query
 from shelfhop.core.redis import build_redis_key, get_redis
 from shelfhop.exchanges.models import Exchange
 
@@ -53,18 +55,24 @@ def list_ranking(*, user: User, community_id: UUID) -> list[RankingEntry]:
     blocked_ids = {str(user_id) for user_id in user.blocked_user_ids}
     activities = [entry for entry in candidates if entry.user_id not in blocked_ids][:RANKING_SIZE]
     # Membership is read again because a cached entry can name a user who has since left.
-    memberships = (
-        community.memberships.visible_to(user)
-        .filter_active()
-        .filter(user_id__in=[activity.user_id for activity in activities])
-        .select_related("user")
-    )
-    users_by_id = {str(membership.user_id): membership.user for membership in memberships}
+    user_ids = [UUID(activity.user_id) for activity in activities]
+    members = select_active_members(user=user, community_id=community.id, user_ids=user_ids)
+    users_by_id = {str(member.user_id): member.user for member in members.fetch_rows()}
     member_activities = [activity for activity in activities if activity.user_id in users_by_id]
     return [
         RankingEntry(rank, users_by_id[user_id], exchange_count, post_count)
         for rank, (user_id, exchange_count, post_count) in enumerate(member_activities, start=1)
     ]
+
+
+@prepare_query
+def select_active_members(
+    *, user: User, community_id: UUID, user_ids: list[UUID]
+) -> QuerySet[Membership]:
+    memberships = Membership.objects.visible_to(user).filter_active().select_related("user")
+    return memberships.filter(community=community_id, user__any=user_ids).only(
+        *(f"user__{name}" for name in USER_IDENTITY_FIELDS)
+    )
 
 
 def get_cached_activities(community: Community) -> list[Activity]:

@@ -9,10 +9,11 @@ from shelfhop.accounts.selectors import USER_IDENTITY_FIELDS
 from shelfhop.catalog.selectors import BOOK_FIELDS
 from shelfhop.communities.errors import AdminRequiredError, MembershipRequiredError
 from shelfhop.communities.models import BoardPost, Community, Membership
+from shelfhop.core.compiled.queries import CompiledQuery, compile_query, prepare_query
 from shelfhop.core.expressions import build_count_subquery
 from shelfhop.library.models import LISTED, LibraryItem
 from shelfhop.library.selectors import LISTING_ROWS
-from shelfhop.search.text import SearchText
+from shelfhop.search.text import SearchText, TextFilter
 
 MEMBER_PREVIEW_SIZE = 3
 BOARD_POST_ROWS = BoardPost.objects.select_related("author", "book").only(
@@ -32,27 +33,35 @@ def select_communities(user: User) -> QuerySet[Community]:
     """Return the communities visible to `user`, with the values that depend on the viewer."""
     memberships = Membership.objects.filter(community=OuterRef("id"))
     blocked_members = memberships.filter_active().filter(
-        user_id__in=user.blocked_user_ids, user__is_active=True
+        user__any=user.blocked_user_ids, user__is_active=True
     )
     join_requests = memberships.visible_to(user).filter(
-        state=Membership.State.PENDING, community__admin=user
+        state=Membership.State.PENDING, community__admin=user.id
     )
     return Community.objects.visible_to(user).annotate(
-        membership_state=Subquery(memberships.filter(user=user).values("state")),
+        membership_state=Subquery(memberships.filter(user=user.id).values("state")),
         visible_member_count=F("member_count") - build_count_subquery(blocked_members),
         request_count=build_count_subquery(join_requests),
     )
 
 
-def list_communities(*, user: User, scope: str, text: str) -> QuerySet[Community]:
+def list_communities(*, user: User, scope: str, text: str) -> CompiledQuery[Community]:
+    prefixes = tuple(f" {token}" for token in SearchText.parse(text).tokens)
+    return select_scope(user=user, scope=CommunityScope(scope), prefixes=prefixes)
+
+
+@compile_query
+def select_scope(
+    *, user: User, scope: CommunityScope, prefixes: tuple[str, ...]
+) -> QuerySet[Community]:
     own_ids = (
-        Membership.objects.filter(user=user)
+        Membership.objects.filter(user=user.id)
         .exclude(state=Membership.State.REMOVED)
         .values("community")
     )
     communities = select_communities(user)
-    for token in SearchText.parse(text).tokens:
-        communities = communities.filter(search_text__contains=f" {token}")
+    for prefix in prefixes:
+        communities = communities.filter(search_text__contains=prefix)
 
     if scope == CommunityScope.JOINED:
         return communities.filter(id__in=own_ids).order_by("search_text", "id")
@@ -62,17 +71,26 @@ def list_communities(*, user: User, scope: str, text: str) -> QuerySet[Community
 
 
 def get_community(*, user: User, community_id: UUID) -> Community:
-    return get_object_or_404(select_communities(user), id=community_id)
+    return select_community(user=user, community_id=community_id).fetch_one()
+
+
+@prepare_query
+def select_community(*, user: User, community_id: UUID) -> QuerySet[Community]:
+    return select_communities(user).filter(id=community_id)
 
 
 def get_joined_community(*, user: User, community_id: UUID) -> Community:
-    try:
-        return Community.objects.get(
-            id=community_id, memberships__user=user, memberships__state=Membership.State.ACTIVE
-        )
-    except Community.DoesNotExist:
-        get_object_or_404(Community.objects.visible_to(user), id=community_id)
-        raise MembershipRequiredError from None
+    if community := select_joined_community(user=user, community_id=community_id).fetch_first():
+        return community
+    get_object_or_404(Community.objects.visible_to(user), id=community_id)
+    raise MembershipRequiredError
+
+
+@prepare_query
+def select_joined_community(*, user: User, community_id: UUID) -> QuerySet[Community]:
+    return Community.objects.filter(
+        id=community_id, memberships__user=user.id, memberships__state=Membership.State.ACTIVE
+    )
 
 
 def require_admin(*, user: User, community: Community) -> None:
@@ -102,23 +120,40 @@ def list_preview_members(*, user: User, community: Community) -> list[User]:
     return [membership.user for membership in memberships[:MEMBER_PREVIEW_SIZE]]
 
 
-def list_board_posts(*, user: User, community_id: UUID, kind: str | None) -> QuerySet[BoardPost]:
+def list_board_posts(
+    *, user: User, community_id: UUID, kind: str | None
+) -> CompiledQuery[BoardPost]:
     community = get_joined_community(user=user, community_id=community_id)
-    posts = BOARD_POST_ROWS.visible_to(user).filter(community=community)
-    if kind:
+    return select_board_posts(user=user, community_id=community.id, kind=kind)
+
+
+@prepare_query
+def select_board_posts(*, user: User, community_id: UUID, kind: str | None) -> QuerySet[BoardPost]:
+    posts = BOARD_POST_ROWS.visible_to(user).filter(community=community_id)
+    if kind is not None:
         posts = posts.filter(kind=kind)
     return posts.order_by("-created_at", "-id")
 
 
-def list_community_listings(*, user: User, community_id: UUID, text: str) -> QuerySet[LibraryItem]:
+def list_community_listings(
+    *, user: User, community_id: UUID, text: str
+) -> CompiledQuery[LibraryItem]:
     community = get_joined_community(user=user, community_id=community_id)
-    member_ids = community.memberships.filter_active().values("user")
+    text_filter = SearchText.parse(text).build_filter() if text else None
+    return select_member_listings(user=user, community_id=community.id, text_filter=text_filter)
+
+
+@compile_query
+def select_member_listings(
+    *, user: User, community_id: UUID, text_filter: TextFilter | None
+) -> QuerySet[LibraryItem]:
+    member_ids = Membership.objects.filter(community=community_id).filter_active().values("user")
     items = LISTING_ROWS.visible_to(user).filter(LISTED, owner__in=member_ids)
-    if not text:
+    if text_filter is None:
         return items.order_by("-created_at", "-id")
     # Ordered by age, a rare text would make PostgreSQL walk every listing on the server.
     return (
-        items.filter(SearchText.parse(text).build_filter())
+        items.filter(text_filter.build_condition())
         .annotate(title=F("book__title"))
         .order_by("title", "id")
     )

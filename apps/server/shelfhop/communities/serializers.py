@@ -131,7 +131,7 @@ class BoardPostQuerySerializer(serializers.Serializer[Any]):
     kind = EnumField(BoardPost.Kind, required=False)
 
 
-class RankingEntrySerializer(serializers.Serializer[Any]):
+class RankingEntrySerializer(RowSerializer[Any]):
     rank = serializers.IntegerField()
     user = UserIdentitySerializer()
     exchange_count = serializers.IntegerField()

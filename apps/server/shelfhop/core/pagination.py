@@ -1,17 +1,22 @@
 """Keyset pagination over a queryset's whole sort key, so that ties never repeat or skip a row."""
 
 from collections.abc import Sequence
-from typing import Any
+from typing import Any, TypeVar
 
 from django.core import signing
-from django.db.models import Q, QuerySet
+from django.db.models import Model, QuerySet
 from rest_framework.pagination import BasePagination
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from shelfhop.core.compiled.queries import CompiledQuery
 from shelfhop.core.errors import InvalidInputError
+from shelfhop.core.keysets import filter_after_position, get_ordering
 
 DEFAULT_PAGE_SIZE = 20
+
+Row = TypeVar("Row", bound=Model)
+Pageable = QuerySet[Row] | CompiledQuery[Row]
 
 
 def encode_cursor(position: Sequence[object], *, scope: str) -> str:
@@ -28,34 +33,25 @@ def decode_cursor(cursor: str, *, scope: str) -> list[Any]:
     return position
 
 
-def build_keyset_filter(ordering: Sequence[str], position: Sequence[object]) -> Q:
-    """Return the condition for rows that come after `position` in `ordering`."""
-    field_name = ordering[0].removeprefix("-")
-    lookup = "lt" if ordering[0].startswith("-") else "gt"
-    is_past_value = Q(**{f"{field_name}__{lookup}": position[0]})
-    if len(ordering) == 1:
-        return is_past_value
-    # The inclusive bound is the part that PostgreSQL can use as an index condition.
-    is_at_or_past_value = Q(**{f"{field_name}__{lookup}e": position[0]})
-    return is_at_or_past_value & (is_past_value | build_keyset_filter(ordering[1:], position[1:]))
-
-
 class KeysetPagination(BasePagination):
     """Pages by the queryset's `order_by`: non-null fields or annotations, the last one unique."""
 
     next_cursor: str | None = None
 
     def paginate_queryset(  # type: ignore[override]
-        self, queryset: QuerySet[Any], request: Request, view: Any = None
+        self, query: Pageable[Any], request: Request, view: Any = None
     ) -> list[Any]:
         page_size = getattr(view, "page_size", DEFAULT_PAGE_SIZE)
-        ordering = [str(field) for field in queryset.query.order_by]
+        queryset = query.template if isinstance(query, CompiledQuery) else query
+        ordering = get_ordering(queryset)
         scope = ",".join([queryset.model._meta.label, *ordering])
-        if cursor := request.query_params.get("cursor"):
-            position = decode_cursor(cursor, scope=scope)
-            queryset = queryset.filter(build_keyset_filter(ordering, position))
+        cursor = request.query_params.get("cursor")
+        after = decode_cursor(cursor, scope=scope) if cursor else None
 
-        rows = list(queryset[: page_size + 1])
+        if isinstance(query, CompiledQuery):
+            rows = query.fetch_rows(after=after, limit=page_size + 1)
+        else:
+            rows = list(filter_after_position(query, after)[: page_size + 1])
         page = rows[:page_size]
         if len(rows) > page_size:
             position = [getattr(page[-1], field.removeprefix("-")) for field in ordering]

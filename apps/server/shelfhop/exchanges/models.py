@@ -33,15 +33,19 @@ class Meeting:
     pin: dict[str, float | None] | None
 
 
+def get_ratable_since() -> datetime:
+    """Return the earliest completion time of an exchange that can still be rated."""
+    return timezone.now() - RATING_PERIOD
+
+
 class ExchangeQuerySet(models.QuerySet["Exchange"]):
     def visible_to(self, user: User) -> Self:
         # Blocks do not apply: history stays readable.
-        return self.filter(Q(proposer=user) | Q(receiver=user))
+        return self.filter(Q(proposer=user.id) | Q(receiver=user.id))
 
-    def filter_active(self, user: User) -> Self:
+    def filter_active(self, user: User, *, ratable_since: datetime) -> Self:
         """The exchanges that are open, or that `user` can still rate."""
-        earliest_completion = timezone.now() - RATING_PERIOD
-        is_ratable = Q(pending_rater_ids__contains=[user.id], completed_at__gte=earliest_completion)
+        is_ratable = Q(pending_rater_ids__contains=[user.id], completed_at__gte=ratable_since)
         return self.visible_to(user).filter(IS_OPEN | is_ratable)
 
     def filter_by_items(self, item_ids: list[UUID]) -> Self:
@@ -186,7 +190,7 @@ class RatingQuerySet(models.QuerySet["Rating"]):
         blocked_ids = user.blocked_user_ids
         is_rater_suspended = Q(rater__is_active=False, rater__deleted_at=None)
         return self.exclude(
-            Q(rater_id__in=blocked_ids) | Q(ratee_id__in=blocked_ids) | is_rater_suspended
+            Q(rater__any=blocked_ids) | Q(ratee__any=blocked_ids) | is_rater_suspended
         )
 
 

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from django.db.models import BooleanField, ExpressionWrapper, Q, QuerySet
@@ -5,8 +6,9 @@ from django.db.models.functions import Coalesce
 
 from shelfhop.accounts.models import User
 from shelfhop.chat.models import Conversation
+from shelfhop.core.compiled.queries import prepare_query
 from shelfhop.core.errors import NotFoundError
-from shelfhop.exchanges.models import OPEN_STATES, Exchange, Rating
+from shelfhop.exchanges.models import OPEN_STATES, Exchange, Rating, get_ratable_since
 from shelfhop.library.models import LibraryItem
 
 IS_WAITING = Q(state=Exchange.State.PROPOSED) & (
@@ -31,12 +33,22 @@ def list_exchanges(*, user: User, conversation_id: UUID) -> QuerySet[Exchange]:
 
 def get_active_exchanges(*, user: User, conversation_ids: list[UUID]) -> dict[UUID, Exchange]:
     """Map a conversation to its latest open exchange, or else to the latest one to rate."""
-    exchanges = EXCHANGE_DETAILS.filter_active(user).filter(conversation__any=conversation_ids)
+    exchanges = select_active_exchanges(
+        user=user, conversation_ids=conversation_ids, ratable_since=get_ratable_since()
+    ).fetch_rows()
     by_rising_priority = sorted(
         exchanges,
         key=lambda exchange: (exchange.state in OPEN_STATES, exchange.updated_at),
     )
     return {exchange.conversation_id: exchange for exchange in by_rising_priority}
+
+
+@prepare_query
+def select_active_exchanges(
+    *, user: User, conversation_ids: list[UUID], ratable_since: datetime
+) -> QuerySet[Exchange]:
+    exchanges = EXCHANGE_DETAILS.filter_active(user, ratable_since=ratable_since)
+    return exchanges.filter(conversation__any=conversation_ids)
 
 
 def list_received_ratings(*, viewer: User, user_id: UUID) -> QuerySet[Rating]:

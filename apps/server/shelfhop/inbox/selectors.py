@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from django.db.models import QuerySet, TextChoices
@@ -6,7 +7,8 @@ from django.db.models import QuerySet, TextChoices
 from shelfhop.accounts.models import Block, User
 from shelfhop.accounts.selectors import USER_SUMMARY_FIELDS
 from shelfhop.chat.models import Participant
-from shelfhop.exchanges.models import Exchange
+from shelfhop.core.compiled.queries import prepare_query
+from shelfhop.exchanges.models import Exchange, get_ratable_since
 from shelfhop.exchanges.selectors import get_active_exchanges
 
 PARTICIPANT_ROWS = Participant.objects.select_related("peer", "last_message").only(
@@ -37,30 +39,36 @@ class ConversationRow:
     exchange: Exchange | None
 
 
-def select_participants(user: User) -> QuerySet[Participant]:
-    return PARTICIPANT_ROWS.visible_to(user)
-
-
-def list_participants(*, user: User, conversation_filter: str) -> QuerySet[Participant]:
+def filter_participants(
+    user: User, conversation_filter: ConversationFilter, *, ratable_since: datetime
+) -> QuerySet[Participant]:
     """A conversation is listed from its first message on."""
-    participants = select_participants(user).filter(last_message_at__isnull=False)
+    participants = PARTICIPANT_ROWS.visible_to(user).filter(last_message_at__isnull=False)
     if conversation_filter == ConversationFilter.UNREAD:
-        participants = participants.filter(unread_count__gt=0)
-    elif conversation_filter == ConversationFilter.EXCHANGES:
-        conversation_ids = Exchange.objects.filter_active(user).values("conversation_id")
-        participants = participants.filter(conversation_id__in=conversation_ids)
+        return participants.filter(unread_count__gt=0)
+    if conversation_filter == ConversationFilter.EXCHANGES:
+        exchanges = Exchange.objects.filter_active(user, ratable_since=ratable_since)
+        return participants.filter(conversation__in=exchanges.values("conversation"))
+    return participants
+
+
+@prepare_query
+def list_participants(
+    *, user: User, conversation_filter: ConversationFilter, ratable_since: datetime
+) -> QuerySet[Participant]:
+    participants = filter_participants(user, conversation_filter, ratable_since=ratable_since)
     return participants.order_by("-last_message_at", "-id")
 
 
 def count_conversations(*, user: User) -> dict[str, int]:
     return {
-        name: list_participants(user=user, conversation_filter=name).count()
+        name: filter_participants(user, name, ratable_since=get_ratable_since()).count()
         for name in (ConversationFilter.EXCHANGES, ConversationFilter.UNREAD)
     }
 
 
 def get_conversation_row(*, user: User, conversation_id: UUID) -> ConversationRow:
-    participant = select_participants(user).get(conversation_id=conversation_id)
+    participant = PARTICIPANT_ROWS.visible_to(user).get(conversation_id=conversation_id)
     return build_conversation_rows(user=user, participants=[participant])[0]
 
 
@@ -69,7 +77,9 @@ def build_conversation_rows(
 ) -> list[ConversationRow]:
     conversation_ids = [participant.conversation_id for participant in participants]
     exchanges = get_active_exchanges(user=user, conversation_ids=conversation_ids)
-    blocked_peer_ids = user.blocked_user_ids & {participant.peer_id for participant in participants}
+    blocked_peer_ids = {participant.peer_id for participant in participants}.intersection(
+        user.blocked_user_ids
+    )
     own_blocked_ids: set[UUID] = set()
     if blocked_peer_ids:
         own_blocks = Block.objects.filter(blocker=user, blocked_id__in=blocked_peer_ids)

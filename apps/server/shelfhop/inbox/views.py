@@ -6,7 +6,9 @@ from rest_framework.response import Response
 
 from shelfhop.accounts.base_views import ApiView
 from shelfhop.chat.services import open_conversation
+from shelfhop.exchanges.models import get_ratable_since
 from shelfhop.inbox.selectors import (
+    ConversationFilter,
     build_conversation_rows,
     count_conversations,
     get_conversation_row,
@@ -28,9 +30,12 @@ class ConversationListView(ApiView):
     )
     def get(self, request: Request) -> Response:
         query = self.validate_query(ConversationListQuerySerializer)
-        participants = list_participants(user=self.user, conversation_filter=query["filter"])
-        page = list(self.paginate_queryset(participants) or [])
-        rows = build_conversation_rows(user=self.user, participants=page)
+        participants = list_participants(
+            user=self.user,
+            conversation_filter=ConversationFilter(query["filter"]),
+            ratable_since=get_ratable_since(),
+        )
+        rows = build_conversation_rows(user=self.user, participants=self.read_page(participants))
         return self.build_list_response(ConversationSerializer, rows)
 
     @extend_schema(

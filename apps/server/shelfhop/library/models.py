@@ -22,14 +22,14 @@ class ItemPhoto(TypedDict):
 
 
 def build_other_owner_filter(user: User) -> Q:
-    return ~Q(owner__any=[user.id, *user.blocked_user_ids])
+    return ~Q(owner__any=user.own_and_blocked_ids)
 
 
 class LibraryItemQuerySet(models.QuerySet["LibraryItem"]):
     def visible_to(self, user: User) -> Self:
         """The user's own items, and those that unblocked users share."""
-        return self.filter(Q(is_shared=True) | Q(owner=user)).exclude(
-            owner_id__in=user.blocked_user_ids
+        return self.filter(Q(is_shared=True) | Q(owner=user.id)).exclude(
+            owner__any=user.blocked_user_ids
         )
 
     def shared_with(self, user: User) -> Self:

@@ -9,12 +9,12 @@ from shelfhop.accounts.models import User
 from shelfhop.accounts.selectors import USER_SUMMARY_FIELDS
 from shelfhop.catalog.models import Book
 from shelfhop.catalog.selectors import BOOK_FIELDS
+from shelfhop.core.compiled.queries import prepare_query
 from shelfhop.library.models import LISTED, NOT_GONE, LibraryItem
 
 # The columns that ItemSummarySerializer reads.
 ITEM_SUMMARY_FIELDS = ("condition", "mode", "status", *(f"book__{name}" for name in BOOK_FIELDS))
 
-# Built once, because cloning a queryset is several times as fast as building it.
 LISTED_ITEMS = LibraryItem.objects.filter(LISTED)
 LISTING_ROWS = LibraryItem.objects.select_related("book", "owner").only(
     "created_at", *ITEM_SUMMARY_FIELDS, *(f"owner__{name}" for name in USER_SUMMARY_FIELDS)
@@ -29,7 +29,7 @@ def build_same_book_filter(items: Sequence[LibraryItem]) -> Q:
 
 
 def filter_own_items(owner: User) -> QuerySet[LibraryItem]:
-    return LibraryItem.objects.filter(NOT_GONE, owner=owner).select_related("book")
+    return LibraryItem.objects.filter(NOT_GONE, owner=owner.id).select_related("book")
 
 
 def get_own_item(*, owner: User, item_id: UUID) -> LibraryItem:
@@ -38,16 +38,21 @@ def get_own_item(*, owner: User, item_id: UUID) -> LibraryItem:
     return item
 
 
-def list_own_items(*, owner: User, kind: str) -> QuerySet[LibraryItem]:
+@prepare_query
+def list_own_items(*, owner: User, kind: LibraryItem.Kind) -> QuerySet[LibraryItem]:
     items = filter_own_items(owner).filter(kind=kind).order_by("-created_at", "-id")
-    # Only an offered item has a want count, and the subquery takes a millisecond to build.
     return annotate_want_count(items, owner=owner) if kind == LibraryItem.Kind.OFFERED else items
 
 
 def get_item_with_want_count(*, owner: User, item_id: UUID) -> LibraryItem:
     """Also returns a gone item, which a replayed create request can name."""
-    items = LibraryItem.objects.filter(owner=owner).select_related("book")
-    return get_object_or_404(annotate_want_count(items, owner=owner), id=item_id)
+    return select_item_with_want_count(owner=owner, item_id=item_id).fetch_one()
+
+
+@prepare_query
+def select_item_with_want_count(*, owner: User, item_id: UUID) -> QuerySet[LibraryItem]:
+    items = LibraryItem.objects.filter(owner=owner.id, id=item_id).select_related("book")
+    return annotate_want_count(items, owner=owner)
 
 
 def annotate_want_count(items: QuerySet[LibraryItem], *, owner: User) -> QuerySet[LibraryItem]:

@@ -13,6 +13,7 @@ from shelfhop.catalog.enrichment import lock_incomplete_books
 from shelfhop.catalog.models import Book
 from shelfhop.catalog.provider import BookData
 from shelfhop.catalog.services import create_user_books
+from shelfhop.core.bulk_insert import insert_instances
 from shelfhop.core.errors import NotFoundError
 from shelfhop.core.images import delete_images
 from shelfhop.library.errors import DuplicateItemError, ItemLockedError
@@ -20,7 +21,6 @@ from shelfhop.library.models import LibraryItem
 from shelfhop.library.selectors import build_same_book_filter, filter_own_items, get_own_item
 from shelfhop.library.signals import item_changing, item_removing, items_saved, items_unlisted
 
-INSERT_BATCH_SIZE = 2000
 # Leaves out status: the other user can cancel an exchange without the lock on this owner.
 UPDATED_FIELDS = (
     *("book", "kind", "condition", "mode", "note", "created_at", "updated_at"),
@@ -51,7 +51,7 @@ def create_items(*, owner: User, items: Sequence[LibraryItem]) -> None:
     lock_incomplete_books([item.book for item in items])
     for item in items:
         item.copy_derived_fields()
-    LibraryItem.objects.bulk_create(items, INSERT_BATCH_SIZE)
+    insert_instances(items)
     items_saved.send(LibraryItem, owner=owner, items=items)
 
 

@@ -2,17 +2,19 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, replace
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg, StringAgg
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Q, TextField
+from django.db.models import OuterRef, Q, QuerySet, TextField
 from django.db.models.functions import Cast
 
 from shelfhop.accounts.models import User
 from shelfhop.catalog.models import Book
 from shelfhop.cities.expressions import build_squared_distance_expression
+from shelfhop.cities.geometry import Projection, build_projection
+from shelfhop.core.compiled.queries import compile_query, prepare_query
 from shelfhop.library.models import LibraryItem, build_other_owner_filter
 from shelfhop.matching.models import MatchDismissal, MatchKind
 
@@ -24,23 +26,6 @@ MATCHABLE = Q(status=LibraryItem.Status.AVAILABLE, is_shared=True)
 
 SAME_BOOKS = Book.objects.filter(Q(work=OuterRef("work")) | Q(isbn13=OuterRef("isbn13")))
 WORK_DISMISSALS = MatchDismissal.objects.filter(user=OuterRef("owner"), work=OuterRef("work"))
-OWN_ITEM_ROWS = (
-    LibraryItem.objects.filter(MATCHABLE, kind__in=COUNTERPART_KINDS)
-    .order_by("created_at")
-    .values_list(
-        "id",
-        "work_id",
-        "kind",
-        ArraySubquery(SAME_BOOKS.values("id")),
-        ArraySubquery(WORK_DISMISSALS.values("other_user_id")),
-    )
-)
-# One string is much faster than an array for PostgreSQL to write and for Python to read.
-GROUP_ROWS = (
-    LibraryItem.objects.filter(MATCHABLE)
-    .values_list("book_id", "mode")
-    .annotate(user_keys=StringAgg(Cast("owner_id", TextField()), " "))
-)
 
 # A popular book has thousands of owners, and a str loads and hashes much faster than a UUID.
 UserKey = str
@@ -84,10 +69,25 @@ def map_books_to_own_items(user: User) -> dict[str, dict[UUID, OwnItem]]:
     one covering index; an OR over two item columns would read the table for every row.
     """
     own_items_by_kind: dict[str, dict[UUID, OwnItem]] = defaultdict(dict)
-    for item_id, work_id, kind, book_ids, dismissed_ids in OWN_ITEM_ROWS.filter(owner=user.id):
+    for item_id, work_id, kind, book_ids, dismissed_ids in select_own_items(user=user).fetch_rows():
         for book_id in book_ids:
             own_items_by_kind[kind].setdefault(book_id, OwnItem(item_id, work_id, dismissed_ids))
     return own_items_by_kind
+
+
+@prepare_query
+def select_own_items(*, user: User) -> QuerySet[LibraryItem, Any]:
+    return (
+        LibraryItem.objects.filter(MATCHABLE, owner=user.id, kind__in=COUNTERPART_KINDS)
+        .order_by("created_at")
+        .values_list(
+            "id",
+            "work_id",
+            "kind",
+            ArraySubquery(SAME_BOOKS.values("id")),
+            ArraySubquery(WORK_DISMISSALS.values("other_user_id")),
+        )
+    )
 
 
 def build_counterpart_filter(user: User, *, own_kind: str, city_id: int) -> Q:
@@ -95,13 +95,31 @@ def build_counterpart_filter(user: User, *, own_kind: str, city_id: int) -> Q:
     return Q(build_other_owner_filter(user), kind=COUNTERPART_KINDS[own_kind], city_id=city_id)
 
 
+@compile_query
+def select_groups(
+    *, user: User, own_kind: LibraryItem.Kind, book_ids: list[UUID], projection: Projection
+) -> QuerySet[LibraryItem, Any]:
+    is_counterpart = build_counterpart_filter(user, own_kind=own_kind, city_id=user.city_id)
+    return (
+        LibraryItem.objects.filter(MATCHABLE, is_counterpart, book__any=book_ids)
+        .values_list("book_id", "mode")
+        .annotate(
+            # One string is much faster than an array for PostgreSQL to write and Python to read.
+            user_keys=StringAgg(Cast("owner_id", TextField()), " "),
+            distances=ArrayAgg(build_squared_distance_expression(projection)),
+        )
+    )
+
+
 def read_groups(
     user: User, *, own_kind: str, own_items_by_book: dict[UUID, OwnItem]
 ) -> list[CandidateGroup]:
-    rows = GROUP_ROWS.filter(
-        build_counterpart_filter(user, own_kind=own_kind, city_id=user.city_id),
-        book__any=list(own_items_by_book),
-    ).annotate(distances=ArrayAgg(build_squared_distance_expression(user.cell)))
+    rows = select_groups(
+        user=user,
+        own_kind=LibraryItem.Kind(own_kind),
+        book_ids=list(own_items_by_book),
+        projection=build_projection(user.cell),
+    ).fetch_rows()
     return [
         CandidateGroup(
             kind=get_one_way_kind(own_kind=own_kind, mode=mode),

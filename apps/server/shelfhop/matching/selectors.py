@@ -5,8 +5,9 @@ from uuid import UUID
 from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from shelfhop.accounts.models import User
-from shelfhop.accounts.selectors import USER_SUMMARY_FIELDS
+from shelfhop.accounts.selectors import get_user_summaries
 from shelfhop.catalog.models import Book
+from shelfhop.core.compiled.queries import compile_query
 from shelfhop.library.models import LibraryItem
 from shelfhop.library.selectors import ITEM_SUMMARY_FIELDS, LISTED_ITEMS, build_same_book_filter
 from shelfhop.matching.candidates import (
@@ -19,8 +20,6 @@ from shelfhop.matching.candidates import (
 from shelfhop.matching.models import MatchKind
 from shelfhop.matching.ranking import RankedMatch, find_undismissed_user_keys, rank_matches
 
-USER_SUMMARIES = User.objects.only(*USER_SUMMARY_FIELDS)
-DISPLAYED_ITEMS = LISTED_ITEMS.select_related("book").only("owner", *ITEM_SUMMARY_FIELDS)
 SAME_BOOK_WANTS = LibraryItem.objects.filter(
     Q(work=OuterRef("work")) | Q(isbn13=OuterRef("isbn13")),
     kind=LibraryItem.Kind.WANTED,
@@ -58,8 +57,7 @@ def list_matches(*, user: User, start: int, stop: int) -> MatchPage:
 
 
 def load_matches(ranked_matches: list[RankedMatch]) -> list[Match]:
-    user_ids = [ranked.user_id for ranked in ranked_matches]
-    users = {user.id: user for user in USER_SUMMARIES.filter(id__any=user_ids)}
+    users = get_user_summaries([ranked.user_id for ranked in ranked_matches])
     items = load_displayed_items(ranked_matches)
     items_by_id = {item.id: item for item in items}
     # Of several copies, the last one in the dict is the one that can be given away.
@@ -91,13 +89,21 @@ def load_matches(ranked_matches: list[RankedMatch]) -> list[Match]:
 
 def load_displayed_items(ranked_matches: list[RankedMatch]) -> list[LibraryItem]:
     with_offer = [ranked for ranked in ranked_matches if ranked.offer_groups]
-    is_their_item = Q(
-        owner__any=[ranked.user_id for ranked in with_offer],
-        book__any=[ranked.offer_groups[0].book_id for ranked in with_offer],
-    )
     with_want = [ranked for ranked in ranked_matches if ranked.want_groups]
-    is_my_item = Q(id__any=[ranked.want_groups[0].own_item.id for ranked in with_want])
-    return list(DISPLAYED_ITEMS.filter(is_their_item | is_my_item))
+    return select_displayed_items(
+        owner_ids=[ranked.user_id for ranked in with_offer],
+        book_ids=[ranked.offer_groups[0].book_id for ranked in with_offer],
+        own_item_ids=[ranked.want_groups[0].own_item.id for ranked in with_want],
+    ).fetch_rows()
+
+
+@compile_query
+def select_displayed_items(
+    *, owner_ids: list[UUID], book_ids: list[UUID], own_item_ids: list[UUID]
+) -> QuerySet[LibraryItem]:
+    is_displayed = Q(owner__any=owner_ids, book__any=book_ids) | Q(id__any=own_item_ids)
+    items = LISTED_ITEMS.filter(is_displayed).select_related("book")
+    return items.only("owner", *ITEM_SUMMARY_FIELDS)
 
 
 def count_works(groups: list[CandidateGroup]) -> int:

@@ -2,11 +2,12 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import reduce
 from operator import or_
+from typing import NamedTuple
 
 from django.db.models import Q
 
 from shelfhop.accounts.models import User
-from shelfhop.cities.geometry import Cell, round_to_cell
+from shelfhop.cities.geometry import Cell, build_projection, round_to_cell
 from shelfhop.cities.registry import get_city
 from shelfhop.search.area import SearchArea
 from shelfhop.search.text import SearchText
@@ -16,12 +17,35 @@ DEFAULT_RADIUS_KM = 10
 MAX_RADIUS_KM = 50
 
 
+class ItemFilter(NamedTuple):
+    """A listing needs one of the values of each list that is given."""
+
+    genres: list[str] | None
+    languages: list[str] | None
+    conditions: list[str] | None
+    modes: list[str] | None
+    cells: tuple[Cell, ...]
+
+    def build_condition(self) -> Q:
+        values_by_lookup = {
+            "genres__overlap": self.genres,
+            "language__any": self.languages,
+            "condition__any": self.conditions,
+            "mode__any": self.modes,
+        }
+        value_filter = Q(
+            **{lookup: values for lookup, values in values_by_lookup.items() if values is not None}
+        )
+        cell_filters = (Q(cell_lat=lat, cell_lng=lng) for lat, lng in self.cells)
+        return value_filter & reduce(or_, cell_filters, Q())
+
+
 @dataclass(frozen=True, slots=True)
 class SearchCriteria:
+    user: User
     text: SearchText
     area: SearchArea
-    item_filter: Q
-    has_cell_filter: bool
+    item_filter: ItemFilter
 
 
 def build_search_criteria(
@@ -36,20 +60,18 @@ def build_search_criteria(
     mode: Sequence[str] = (),
     cell: Sequence[Cell] = (),
 ) -> SearchCriteria:
-    """The arguments are the query parameters. A listing needs one of the values of each filter."""
-    values_by_lookup = {
-        "genres__overlap": list(genre),
-        "language__in": language,
-        "condition__in": condition,
-        "mode__in": mode,
-    }
-    value_filter = Q(**{lookup: values for lookup, values in values_by_lookup.items() if values})
-    cell_filter = reduce(or_, (Q(cell_lat=lat, cell_lng=lng) for lat, lng in cell), Q())
+    """The arguments other than `user` are the query parameters."""
     return SearchCriteria(
+        user=user,
         text=SearchText.parse(text),
-        area=SearchArea(get_search_center(user=user, city_id=city), radius_km),
-        item_filter=value_filter & cell_filter,
-        has_cell_filter=bool(cell),
+        area=SearchArea(build_projection(get_search_center(user=user, city_id=city)), radius_km),
+        item_filter=ItemFilter(
+            genres=list(genre) or None,
+            languages=list(language) or None,
+            conditions=list(condition) or None,
+            modes=list(mode) or None,
+            cells=tuple(cell),
+        ),
     )
 
 

@@ -1,9 +1,11 @@
 """Typo correction: the catalog's words within one edit of a token."""
 
+from django.db.models import QuerySet
 from rapidfuzz.distance import OSA
 
 from shelfhop.catalog.models import SearchWord
 from shelfhop.catalog.words import build_edit_keys
+from shelfhop.core.compiled.queries import compile_query
 
 MAX_CORRECTED_TOKEN_COUNT = 6
 MAX_CORRECTED_TOKEN_LENGTH = 20
@@ -24,10 +26,14 @@ def find_corrections(tokens: list[str]) -> dict[str, list[str]]:
         return {}
 
     edit_keys = [key for token in correctable_tokens for key in build_edit_keys(token)]
-    candidates = SearchWord.objects.filter(edit_keys__overlap=edit_keys)
-    words = [word for word in candidates.values_list("text", flat=True) if word.isalpha()]
+    words = [word for word in select_words(edit_keys=edit_keys).fetch_rows() if word.isalpha()]
     return {
         token: corrections
         for token in correctable_tokens
         if (corrections := [word for word in words if OSA.distance(token, word) == 1])
     }
+
+
+@compile_query
+def select_words(*, edit_keys: list[str]) -> QuerySet[SearchWord, str]:
+    return SearchWord.objects.filter(edit_keys__overlap=edit_keys).values_list("text", flat=True)

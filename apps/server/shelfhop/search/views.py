@@ -42,7 +42,6 @@ class SearchView(ApiView):
         parameters = self.validate_query(SearchQuerySerializer)
         cursor = parameters.pop("cursor", None)
         page = search_listings(
-            user=self.user,
             criteria=build_search_criteria(user=self.user, **parameters),
             after=decode_position(cursor) if cursor else None,
             page_size=self.page_size,
@@ -67,7 +66,7 @@ class SearchMapView(ApiView):
     def get(self, request: Request) -> Response:
         parameters = self.validate_query(SearchCriteriaSerializer)
         criteria = build_search_criteria(user=self.user, **parameters)
-        cells = count_listings_by_cell(user=self.user, criteria=criteria)
+        cells = count_listings_by_cell(criteria)
         return self.build_response(SearchMapSerializer, {"cells": cells})
 
 

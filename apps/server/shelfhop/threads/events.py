@@ -59,4 +59,4 @@ def publish_post_moderation(post: ThreadPost) -> None:
 
 
 def get_recipient_ids(thread_key: ThreadKey, *, actor: User) -> set[UUID]:
-    return get_subscriber_ids(thread_key) - actor.blocked_user_ids
+    return get_subscriber_ids(thread_key).difference(actor.blocked_user_ids)

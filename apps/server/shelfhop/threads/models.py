@@ -37,9 +37,7 @@ class ThreadPost(Post):
 
 class PresenceQuerySet(models.QuerySet["Presence"]):
     def visible_to(self, user: User) -> Self:
-        return self.filter(city_id=user.city_id).exclude(
-            user_id__in={user.id, *user.blocked_user_ids}
-        )
+        return self.filter(city_id=user.city_id).exclude(user__any=user.own_and_blocked_ids)
 
 
 class Presence(UUIDModel):

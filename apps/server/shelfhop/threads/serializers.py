@@ -5,15 +5,16 @@ from rest_framework import serializers
 from shelfhop.accounts.serializers.users import UserIdentitySerializer
 from shelfhop.catalog.serializers import BookSerializer
 from shelfhop.communities.serializers import POST_TEXT_MESSAGES, PostInputSerializer, PostSerializer
+from shelfhop.core.serialization import RowSerializer
 from shelfhop.threads.models import MAX_THREAD_POST_LENGTH
 
 
-class ThreadSerializer(serializers.Serializer[Any]):
+class ThreadSerializer(RowSerializer[Any]):
     book = BookSerializer()
     reading_count = serializers.IntegerField(help_text="Leaves out the viewer and blocked users.")
 
 
-class PresenceSerializer(serializers.Serializer[Any]):
+class PresenceSerializer(RowSerializer[Any]):
     id = serializers.UUIDField()
     user = UserIdentitySerializer()
     live_until = serializers.DateTimeField(allow_null=True)

@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from shelfhop.accounts.base_views import ApiView
+from shelfhop.accounts.selectors import get_user_summaries
 from shelfhop.threads.live_store import get_live_until_by_user_id
 from shelfhop.threads.selectors import (
     get_thread,
@@ -27,7 +28,7 @@ from shelfhop.threads.services.posts import create_thread_post, delete_thread_po
 class ReadingNowView(ApiView):
     @extend_schema(operation_id="list_reading_now", responses=ThreadSerializer(many=True))
     def get(self, request: Request) -> Response:
-        page: Any = self.paginate_queryset(list_reading_counts(user=self.user))
+        page = self.read_page(list_reading_counts(user=self.user))
         # The index orders by the count before the viewer's exclusions.
         sorted_page = sorted(page, key=attrgetter("reading_count"), reverse=True)
         return self.build_list_response(ThreadSerializer, sorted_page)
@@ -44,12 +45,16 @@ class PresenceListView(ApiView):
     def get(self, request: Request, book_id: UUID) -> Response:
         thread_key = get_thread_key(user=self.user, book_id=book_id)
         live_until_by_user_id = get_live_until_by_user_id(thread_key)
-        page: Any = self.paginate_queryset(
+        page: list[Any] = self.read_page(
             list_presences(
-                user=self.user, work_id=thread_key.work_id, live_user_ids=live_until_by_user_id
+                user=self.user,
+                work_id=thread_key.work_id,
+                live_user_ids=list(live_until_by_user_id),
             )
         )
+        users_by_id = get_user_summaries([presence.user_id for presence in page])
         for presence in page:
+            presence.user = users_by_id[presence.user_id]
             presence.live_until = live_until_by_user_id.get(presence.user_id)
         return self.build_list_response(PresenceSerializer, page)
 
