@@ -209,7 +209,7 @@ REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["shelfhop.accounts.authentication.SessionJWTAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["shelfhop.accounts.permissions.HasCompleteProfile"],
     "DEFAULT_PARSER_CLASSES": ["shelfhop.core.parsers.DepthLimitedJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["shelfhop.core.renderers.OrjsonRenderer"],
     "DEFAULT_PAGINATION_CLASS": "shelfhop.core.pagination.KeysetPagination",
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "DEFAULT_METADATA_CLASS": None,

@@ -1,5 +1,6 @@
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
+from django.contrib.postgres.search import SearchVectorField
 from django.db import models
 from django.db.models import Func, Value
 from django.db.models.functions import Trim
@@ -10,13 +11,14 @@ MAX_TITLE_LENGTH = 300
 MAX_AUTHOR_LENGTH = 200
 MAX_AUTHOR_COUNT = 10
 MAX_WORD_LENGTH = 40
+# Every lookup scans the entries that are not merged into a GIN index yet; the default is 4 MB.
+GIN_PENDING_LIST_KB = 64
 
-# The words of `Book.search_text`.
+# The words of `Book.search_text`, which are normalized already and so bypass PostgreSQL's parser.
 BOOK_WORDS = Func(
-    Trim("search_text"),
-    Value(" "),
-    function="STRING_TO_ARRAY",
-    output_field=ArrayField(models.TextField()),
+    Func(Trim("search_text"), Value(" "), function="STRING_TO_ARRAY"),
+    function="ARRAY_TO_TSVECTOR",
+    output_field=SearchVectorField(),
 )
 
 
@@ -76,8 +78,9 @@ class Book(UUIDModel):
 
     class Meta:
         indexes = (
-            GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="book_search_text"),
-            GinIndex(BOOK_WORDS, name="book_words"),
+            GinIndex(
+                BOOK_WORDS, name="book_word_vector", gin_pending_list_limit=GIN_PENDING_LIST_KB
+            ),
             models.Index(fields=["normalized_title"], name="book_normalized_title"),
             models.Index(fields=["isbn13"], name="book_isbn13"),
             models.Index(
@@ -95,4 +98,10 @@ class SearchWord(models.Model):
     edit_keys = ArrayField(models.TextField(), default=list)
 
     class Meta:
-        indexes = (GinIndex(fields=["edit_keys"], name="search_word_edit_keys"),)
+        indexes = (
+            GinIndex(
+                fields=["edit_keys"],
+                name="search_word_edit_keys",
+                gin_pending_list_limit=GIN_PENDING_LIST_KB,
+            ),
+        )

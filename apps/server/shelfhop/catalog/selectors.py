@@ -1,10 +1,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 
 from shelfhop.catalog.models import Book
+from shelfhop.catalog.word_search import build_prefix_query
 from shelfhop.core.compiled.queries import prepare_query
+from shelfhop.core.text import split_tokens
 
 # Bounds the cost of a query such as "the", which matches most titles.
 MAX_CANDIDATE_COUNT = 200
@@ -29,10 +31,10 @@ def get_provider_books_by_isbn(isbn13s: Sequence[str]) -> dict[str | None, Book]
 def search_provider_books(normalized_text: str, *, language: str) -> list[Book]:
     """Match word prefixes. An equal title ranks first, then `language`, then a shorter title."""
     provider_books = Book.objects.filter(source=Book.Source.PROVIDER)
-    prefix_filters = [Q(search_text__contains=f" {word}") for word in normalized_text.split()]
+    has_words = build_prefix_query(split_tokens(normalized_text)).build_condition()
     candidates = {
         *provider_books.filter(normalized_title=normalized_text)[:MAX_CANDIDATE_COUNT],
-        *provider_books.filter(*prefix_filters)[:MAX_CANDIDATE_COUNT],
+        *provider_books.filter(has_words)[:MAX_CANDIDATE_COUNT],
     }
     return sorted(
         candidates,

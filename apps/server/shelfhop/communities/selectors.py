@@ -12,7 +12,7 @@ from shelfhop.communities.models import BoardPost, Community, Membership
 from shelfhop.core.compiled.queries import CompiledQuery, compile_query, prepare_query
 from shelfhop.core.expressions import build_count_subquery
 from shelfhop.library.models import LISTED, LibraryItem
-from shelfhop.library.selectors import LISTING_ROWS
+from shelfhop.library.selectors import LISTING_FIELDS, LISTING_ROWS
 from shelfhop.search.text import SearchText, TextFilter
 
 MEMBER_PREVIEW_SIZE = 3
@@ -139,7 +139,7 @@ def list_community_listings(
     *, user: User, community_id: UUID, text: str
 ) -> CompiledQuery[LibraryItem]:
     community = get_joined_community(user=user, community_id=community_id)
-    text_filter = SearchText.parse(text).build_filter() if text else None
+    text_filter = SearchText.parse(text).find_filter() if text else None
     return select_member_listings(user=user, community_id=community.id, text_filter=text_filter)
 
 
@@ -150,7 +150,7 @@ def select_member_listings(
     member_ids = Membership.objects.filter(community=community_id).filter_active().values("user")
     items = LISTING_ROWS.visible_to(user).filter(LISTED, owner__in=member_ids)
     if text_filter is None:
-        return items.order_by("-created_at", "-id")
+        return items.only("created_at", *LISTING_FIELDS).order_by("-created_at", "-id")
     # Ordered by age, a rare text would make PostgreSQL walk every listing on the server.
     return (
         items.filter(text_filter.build_condition())

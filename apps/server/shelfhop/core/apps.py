@@ -7,4 +7,4 @@ class CoreConfig(AppConfig):
 
     def ready(self) -> None:
         """Import the modules in which each domain registers itself."""
-        autodiscover_modules("lookups", "receivers", "checks", "errors", "events")
+        autodiscover_modules("lookups", "receivers", "errors", "events")

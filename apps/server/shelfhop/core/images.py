@@ -3,11 +3,12 @@
 import io
 import uuid
 from collections.abc import Iterable
+from functools import cache
 from typing import IO, Any
 
 import pillow_heif
 from django.core.files.base import ContentFile
-from django.core.files.storage import default_storage
+from django.core.files.storage import Storage, default_storage, storages
 from django.db import transaction
 from PIL import ExifTags, Image
 from rest_framework import serializers
@@ -84,12 +85,22 @@ def get_thumbnail_path(key: str) -> str:
     return f"{key}-thumbnail.jpg"
 
 
+@cache
+def get_base_url(storage: Storage) -> str:
+    return storage.url("file").removesuffix("file")
+
+
+def build_file_url(path: str) -> str:
+    """`Storage.url` takes longer than serializing a row. `path` has no character to escape."""
+    return get_base_url(storages["default"]) + path
+
+
 def get_image_url(key: str) -> str | None:
-    return default_storage.url(get_image_path(key)) if key else None
+    return build_file_url(get_image_path(key)) if key else None
 
 
 def get_thumbnail_url(key: str) -> str | None:
-    return default_storage.url(get_thumbnail_path(key)) if key else None
+    return build_file_url(get_thumbnail_path(key)) if key else None
 
 
 def store_image(image: Image.Image, *, directory: str) -> str:

@@ -13,8 +13,19 @@ class AnyLookup(Lookup[Any]):
 
     lookup_name = "any"
     prepare_rhs = False
+    operator = "="
 
     def as_sql(self, compiler: Any, connection: Any) -> Any:
         column_sql, column_parameters = self.process_lhs(compiler, connection)
         array_sql, array_parameters = self.process_rhs(compiler, connection)
-        return f"{column_sql} = ANY({array_sql})", (*column_parameters, *array_parameters)
+        return f"{column_sql} {self.operator} ANY({array_sql})", (
+            *column_parameters,
+            *array_parameters,
+        )
+
+
+class LikeAnyLookup(AnyLookup):
+    """Matches text against an array of `LIKE` patterns."""
+
+    lookup_name = "like_any"
+    operator = "LIKE"

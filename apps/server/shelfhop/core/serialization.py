@@ -6,10 +6,24 @@ from functools import cached_property
 from operator import attrgetter
 from typing import Any, TypeVar
 
+from rest_framework.fields import (
+    BooleanField,
+    CharField,
+    Field,
+    FloatField,
+    IntegerField,
+    ListField,
+    SerializerMethodField,
+    UUIDField,
+)
 from rest_framework.serializers import Serializer
+
+from shelfhop.core.fields import EnumField
 
 Instance = TypeVar("Instance")
 Converter = Callable[[Any], Any]
+
+SCALAR_FIELD_CLASSES = {BooleanField, CharField, EnumField, FloatField, IntegerField, UUIDField}
 
 
 class SerializerCache(threading.local):
@@ -46,18 +60,34 @@ def validate_data(serializer_class: type[Serializer[Any]], data: object) -> dict
 # the OpenAPI components.
 class RowSerializer(Serializer[Instance]):
     @cached_property
-    def field_readers(self) -> list[tuple[str, Converter, Converter]]:
+    def source_getters(self) -> list[tuple[str, Converter]]:
+        return [(name, build_source_getter(field)) for name, field in self.fields.items()]
+
+    @cached_property
+    def converters(self) -> list[tuple[str, Converter]]:
         return [
-            (name, build_source_getter(str(field.source)), field.to_representation)
+            (name, field.to_representation)
             for name, field in self.fields.items()
+            if not (is_rendered_unchanged(field) or isinstance(field, SerializerMethodField))
         ]
 
     def to_representation(self, instance: Instance) -> dict[str, Any]:
-        return {
-            name: None if (value := get_value(instance)) is None else convert_value(value)
-            for name, get_value, convert_value in self.field_readers
-        }
+        row = {name: get_value(instance) for name, get_value in self.source_getters}
+        for name, convert_value in self.converters:
+            if row[name] is not None:
+                row[name] = convert_value(row[name])
+        return row
 
 
-def build_source_getter(source: str) -> Converter:
-    return (lambda instance: instance) if source == "*" else attrgetter(source)
+def build_source_getter(field: Field[Any, Any, Any, Any]) -> Converter:
+    if isinstance(field, SerializerMethodField):
+        method: Converter = getattr(field.parent, field.method_name)
+        return method
+    return (lambda instance: instance) if field.source == "*" else attrgetter(str(field.source))
+
+
+def is_rendered_unchanged(field: Field[Any, Any, Any, Any]) -> bool:
+    """Whether orjson writes the attribute itself as it would write the field's representation."""
+    if isinstance(field, ListField):
+        return is_rendered_unchanged(field.child)
+    return type(field) in SCALAR_FIELD_CLASSES

@@ -1,17 +1,16 @@
 """Socket.IO event declarations, and publishing through Redis after the commit."""
 
-import json
 from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cache
 from typing import Any, ClassVar
 from uuid import UUID
 
+import orjson
 import socketio
 from django.conf import settings
 from django.db import transaction
 from rest_framework.serializers import Serializer
-from rest_framework.utils.encoders import JSONEncoder
 
 from shelfhop.core.redis import build_redis_key
 from shelfhop.core.serialization import serialize_instance
@@ -64,7 +63,7 @@ def serialize_payload(
 ) -> Any:
     """Return plain JSON values, which is all that Socket.IO can encode."""
     representation = serialize_instance(serializer_class, instance, viewer=viewer)
-    return json.loads(json.dumps(representation, cls=JSONEncoder))
+    return orjson.loads(orjson.dumps(representation))
 
 
 def publish_event(

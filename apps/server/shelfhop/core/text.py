@@ -3,6 +3,9 @@
 import re
 import unicodedata
 
+# A word of a PostgreSQL `tsvector` holds at most 2,046 bytes.
+MAX_SEARCH_WORD_LENGTH = 200
+
 COMBINING_ACCENTS = re.compile("[\u0300-\u036f]")
 APOSTROPHES = re.compile("['\u2018\u2019\u02bc`]")
 CJK_CHARACTER = re.compile(
@@ -42,6 +45,11 @@ def normalize_text(text: str) -> str:
     return " ".join(CJK_CHARACTER.sub(r" \1 ", words).split())
 
 
+def split_tokens(normalized_text: str) -> list[str]:
+    """Return the distinct words of a query, cut as `build_search_text` cuts them."""
+    return list(dict.fromkeys(word[:MAX_SEARCH_WORD_LENGTH] for word in normalized_text.split()))
+
+
 def build_search_text(*parts: str) -> str:
     """Return text in which `" " + token` finds a word prefix.
 
@@ -49,4 +57,5 @@ def build_search_text(*parts: str) -> str:
     """
     text = " ".join(parts)
     split_words = [APOSTROPHES.sub(" ", word) for word in text.split() if APOSTROPHES.search(word)]
-    return f" {normalize_text(' '.join([text, *split_words]))} "
+    words = normalize_text(" ".join([text, *split_words])).split()
+    return f" {' '.join(word[:MAX_SEARCH_WORD_LENGTH] for word in words)} "

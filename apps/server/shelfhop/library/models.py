@@ -10,6 +10,7 @@ from shelfhop.core.models import UUIDModel
 
 MAX_NOTE_LENGTH = 500
 MAX_PHOTO_COUNT = 3
+MAX_COPIED_TEXT_LENGTH = 200
 
 NOT_GONE = ~Q(status="gone")
 # The items that search, matching and profiles show as on offer.
@@ -78,6 +79,8 @@ class LibraryItem(UUIDModel):
     isbn13 = models.CharField(max_length=13, null=True)
     language = models.CharField(max_length=2, blank=True)
     genres = ArrayField(models.CharField(max_length=20), default=list)
+    # Null where the text is too long for an index entry; search then reads the book's.
+    search_text = models.CharField(max_length=MAX_COPIED_TEXT_LENGTH, null=True)
     city_id = models.PositiveIntegerField()
     cell_lat = models.SmallIntegerField()
     cell_lng = models.SmallIntegerField()
@@ -89,9 +92,16 @@ class LibraryItem(UUIDModel):
         indexes = (
             models.Index(
                 fields=["cell_lat", "cell_lng", "language", "condition", "mode"],
-                include=["id", "owner", "book", "genres"],
+                include=["id", "owner", "book", "genres", "search_text"],
                 condition=LISTED,
                 name="item_listed_cell",
+            ),
+            # A rare language is too sparse in the index above.
+            models.Index(
+                fields=["language", "cell_lat", "cell_lng", "condition", "mode"],
+                include=["id", "owner", "book", "genres", "search_text"],
+                condition=LISTED,
+                name="item_listed_language",
             ),
             # Without included columns, an owner's listings share one entry. The map counts these.
             models.Index(
@@ -149,6 +159,8 @@ class LibraryItem(UUIDModel):
         self.isbn13 = self.book.isbn13
         self.language = self.book.language
         self.genres = self.book.genres
+        search_text = self.book.search_text
+        self.search_text = search_text if len(search_text) <= MAX_COPIED_TEXT_LENGTH else None
         self.city_id = self.owner.city_id
         self.cell_lat, self.cell_lng = self.owner.cell
         self.is_shared = self.kind in get_shared_kinds(self.owner)

@@ -24,7 +24,7 @@ from shelfhop.library.signals import item_changing, item_removing, items_saved, 
 # Leaves out status: the other user can cancel an exchange without the lock on this owner.
 UPDATED_FIELDS = (
     *("book", "kind", "condition", "mode", "note", "created_at", "updated_at"),
-    *("work", "isbn13", "language", "genres", "is_shared"),
+    *("work", "isbn13", "language", "genres", "search_text", "is_shared"),
 )
 
 

@@ -18,23 +18,24 @@ MAX_RADIUS_KM = 50
 
 
 class ItemFilter(NamedTuple):
-    """A listing needs one of the values of each list that is given."""
+    """A listing needs one of the values of each tuple that has any."""
 
-    genres: list[str] | None
-    languages: list[str] | None
-    conditions: list[str] | None
-    modes: list[str] | None
+    genres: tuple[str, ...]
+    languages: tuple[str, ...]
+    conditions: tuple[str, ...]
+    modes: tuple[str, ...]
     cells: tuple[Cell, ...]
 
     def build_condition(self) -> Q:
+        # With one value, `__in` is an equality, which the index itself checks.
         values_by_lookup = {
             "genres__overlap": self.genres,
-            "language__any": self.languages,
-            "condition__any": self.conditions,
-            "mode__any": self.modes,
+            "language__in": self.languages,
+            "condition__in": self.conditions,
+            "mode__in": self.modes,
         }
         value_filter = Q(
-            **{lookup: values for lookup, values in values_by_lookup.items() if values is not None}
+            **{lookup: values for lookup, values in values_by_lookup.items() if values}
         )
         cell_filters = (Q(cell_lat=lat, cell_lng=lng) for lat, lng in self.cells)
         return value_filter & reduce(or_, cell_filters, Q())
@@ -66,10 +67,10 @@ def build_search_criteria(
         text=SearchText.parse(text),
         area=SearchArea(build_projection(get_search_center(user=user, city_id=city)), radius_km),
         item_filter=ItemFilter(
-            genres=list(genre) or None,
-            languages=list(language) or None,
-            conditions=list(condition) or None,
-            modes=list(mode) or None,
+            genres=tuple(genre),
+            languages=tuple(language),
+            conditions=tuple(condition),
+            modes=tuple(mode),
             cells=tuple(cell),
         ),
     )

@@ -23,7 +23,7 @@ def filter_listings(
     return LISTED_ITEMS.filter(build_other_owner_filter(user), *conditions)
 
 
-@compile_query
+@prepare_query
 def select_nearest(
     *,
     user: User,

@@ -19,6 +19,11 @@ from shelfhop.search.text import TextFilter
 
 # Covers only the cell at the centre, which fills a page in a dense city.
 FIRST_STEP_KM = 0.5
+# Adds the eight cells around it.
+FIRST_FILTERED_STEP_KM = 1.6
+MAX_STEP_GROWTH = 2.5
+# An area of more than this share of the radius saves too little to be worth a query.
+MAX_STEP_SHARE = 0.7
 MAX_NEARBY_COUNT = 1000
 CORRECTED_FILTER_INDEX = -1
 
@@ -73,13 +78,13 @@ def find_positions(
 
     first_index = after.filter_index if after else 0
     if first_index != CORRECTED_FILTER_INDEX:
-        for index, text_filter in enumerate(criteria.text.build_ordered_filters()):
+        for index, text_filter in enumerate(criteria.text.find_ordered_filters()):
             if index >= first_index and len(positions) < limit:
                 extend_positions(index, text_filter)
         if positions or after:
             return positions
 
-    if corrected_filter := criteria.text.build_corrected_filter():
+    if corrected_filter := criteria.text.find_corrected_filter():
         extend_positions(CORRECTED_FILTER_INDEX, corrected_filter)
     return positions
 
@@ -88,6 +93,8 @@ def find_nearest(
     criteria: SearchCriteria, text_filter: TextFilter, *, after: SearchPosition | None, limit: int
 ) -> list[tuple[int, UUID]]:
     """Return `(squared_distance, id)` rows, from the smallest area that holds `limit` of them."""
+    if text_filter.book_ids == []:
+        return []
     area = criteria.area
 
     def read_rows(step_area: SearchArea) -> list[tuple[int, UUID]]:
@@ -100,11 +107,11 @@ def find_nearest(
         ).fetch_rows(after=after[1:] if after else None, limit=limit)
         return [row for row in rows_in_bounds if row[0] <= step_area.max_squared_distance]
 
-    is_expanding = not (text_filter.is_selective or criteria.item_filter.cells)
+    is_expanding = text_filter.book_ids is None and not criteria.item_filter.cells
+    is_unfiltered = not (text_filter.word_patterns or any(criteria.item_filter))
     reached_km = math.sqrt(after.squared_distance) / DISTANCE_UNITS_PER_KM if after else 0
-    step_km = FIRST_STEP_KM
-    # An area of more than half the radius saves too little to be worth a query.
-    while is_expanding and reached_km + step_km <= area.radius_km / 2:
+    step_km = FIRST_STEP_KM if is_unfiltered else FIRST_FILTERED_STEP_KM
+    while is_expanding and reached_km + step_km <= area.radius_km * MAX_STEP_SHARE:
         rows = read_rows(SearchArea(area.projection, reached_km + step_km))
         if len(rows) == limit:
             return rows
@@ -113,8 +120,8 @@ def find_nearest(
 
 
 def estimate_next_step_km(step_km: float, *, filled_share: float) -> float:
-    """Aim for two pages at the density found so far, and reach at least the next cells."""
-    return step_km * math.sqrt(2 / filled_share) + 1
+    """Aim for a page and a half at the density found so far, and reach at least the next cells."""
+    return step_km * min(math.sqrt(1.5 / filled_share), MAX_STEP_GROWTH) + 1
 
 
 def load_listings(user: User, item_ids: list[UUID]) -> list[LibraryItem]:
@@ -139,8 +146,8 @@ def count_listings_by_cell(criteria: SearchCriteria) -> list[MapCell]:
             if criteria.area.contains(lat, lng)
         ]
 
-    cells = count_by_cell(criteria.text.build_filter())
-    if not cells and (corrected_filter := criteria.text.build_corrected_filter()):
+    cells = count_by_cell(criteria.text.find_filter())
+    if not cells and (corrected_filter := criteria.text.find_corrected_filter()):
         return count_by_cell(corrected_filter)
     return cells
 

@@ -5,7 +5,7 @@ from rapidfuzz.distance import OSA
 
 from shelfhop.catalog.models import SearchWord
 from shelfhop.catalog.words import build_edit_keys
-from shelfhop.core.compiled.queries import compile_query
+from shelfhop.core.compiled.queries import prepare_query
 
 MAX_CORRECTED_TOKEN_COUNT = 6
 MAX_CORRECTED_TOKEN_LENGTH = 20
@@ -34,6 +34,6 @@ def find_corrections(tokens: list[str]) -> dict[str, list[str]]:
     }
 
 
-@compile_query
+@prepare_query
 def select_words(*, edit_keys: list[str]) -> QuerySet[SearchWord, str]:
     return SearchWord.objects.filter(edit_keys__overlap=edit_keys).values_list("text", flat=True)

@@ -4,62 +4,52 @@ from dataclasses import dataclass
 from typing import NamedTuple, Self
 from uuid import UUID
 
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Q, QuerySet
+from django.db.models import OuterRef, Q, QuerySet, TextField
+from django.db.models.functions import Coalesce
 
 from shelfhop.catalog.isbn import parse_isbn
-from shelfhop.catalog.models import BOOK_WORDS, Book
-from shelfhop.core.compiled.queries import compile_query
-from shelfhop.core.text import CJK_CHARACTER, normalize_text
+from shelfhop.catalog.models import Book
+from shelfhop.catalog.word_search import (
+    WordQuery,
+    build_prefix_query,
+    build_whole_word_query,
+    is_selective_token,
+)
+from shelfhop.core.compiled.queries import prepare_query
+from shelfhop.core.lookups import LikeAnyLookup
+from shelfhop.core.text import normalize_text, split_tokens
 from shelfhop.search.spelling import find_corrections
 
 MAX_TOKEN_COUNT = 12
 MAX_SHORT_TITLE_LENGTH = 2
-MIN_SELECTIVE_TOKEN_LENGTH = 4
-BOOK_IDS = Book.objects.alias(words=BOOK_WORDS).values_list("id", flat=True)
+MIN_LOOKUP_LENGTH = 3
+# Up to this many books, reading each one's listings is faster than checking each nearby listing.
+MAX_BOOK_COUNT = 1200
 
-
-class WordFilter(NamedTuple):
-    """A book needs a word that starts with the token, or one of its corrections."""
-
-    # The token after a space, as in `Book.search_text`.
-    prefix: str
-    corrections: list[str] | None = None
-
-    def build_condition(self) -> Q:
-        has_prefix = Q(search_text__contains=self.prefix)
-        if self.corrections is None:
-            return has_prefix
-        return has_prefix | Q(words__overlap=self.corrections)
+ITEM_SEARCH_TEXT = Coalesce(
+    "search_text",
+    Book.objects.filter(id=OuterRef("book")).values("search_text"),
+    output_field=TextField(),
+)
 
 
 class TextFilter(NamedTuple):
     """Without values, it matches every item."""
 
-    words: tuple[WordFilter, ...] = ()
-    isbn13: str | None = None
-    title: str | None = None
-    excluded_title: str | None = None
-    matches_nothing: bool = False
-    # So few books match that their listings can be sorted over the whole radius at once.
-    is_selective: bool = False
+    book_ids: list[UUID] | None = None
+    # For each token, the `LIKE` patterns of which an item's text needs one.
+    word_patterns: tuple[list[str], ...] = ()
+    excluded_book_ids: list[UUID] | None = None
 
     def build_condition(self) -> Q:
-        if self.matches_nothing:
-            return Q(pk__in=[])
-        if self.isbn13 is not None:
-            return Q(book__isbn13=self.isbn13)
-        if self.title is not None:
-            return Q(book__normalized_title=self.title)
-        if not self.words:
-            return Q()
-
-        book_ids = BOOK_IDS.filter(*(word.build_condition() for word in self.words))
-        if self.excluded_title is not None:
-            book_ids = book_ids.exclude(normalized_title=self.excluded_title)
-        # An array makes PostgreSQL find the books first. It underestimates the listings of a dense
-        # area, and in a join would often check the book of each of them instead.
-        return Q(book__any=ArraySubquery(book_ids)) if self.is_selective else Q(book__in=book_ids)
+        condition = Q(
+            *(LikeAnyLookup(ITEM_SEARCH_TEXT, patterns) for patterns in self.word_patterns)
+        )
+        if self.book_ids is not None:
+            condition &= Q(book__any=self.book_ids)
+        if self.excluded_book_ids is not None:
+            condition &= ~Q(book__any=self.excluded_book_ids)
+        return condition
 
 
 @dataclass(frozen=True, slots=True)
@@ -76,47 +66,69 @@ class SearchText:
             is_blank=not text.strip(),
             isbn13=parse_isbn(text),
             normalized_text=normalized_text,
-            tokens=list(dict.fromkeys(normalized_text.split()))[:MAX_TOKEN_COUNT],
+            tokens=split_tokens(normalized_text)[:MAX_TOKEN_COUNT],
         )
 
-    def build_filter(self) -> TextFilter:
+    def find_filter(self) -> TextFilter:
         """Match word prefixes or an ISBN, without typo correction."""
         if self.isbn13:
-            return TextFilter(isbn13=self.isbn13, is_selective=True)
+            return TextFilter(select_books_by_isbn(isbn13=self.isbn13).fetch_rows())
         if not self.tokens:
-            return TextFilter() if self.is_blank else TextFilter(matches_nothing=True)
-        return TextFilter(
-            words=tuple(WordFilter(f" {token}") for token in self.tokens),
-            is_selective=any(map(is_selective_token, self.tokens)),
-        )
+            return TextFilter() if self.is_blank else TextFilter(book_ids=[])
+        return find_word_filter(self.tokens, corrections_by_token={})
 
-    def build_ordered_filters(self) -> list[TextFilter]:
-        """Split `build_filter` so that a title such as "It" precedes every word that starts so."""
+    def find_ordered_filters(self) -> list[TextFilter]:
+        """Split `find_filter` so that a title such as "It" precedes every word that starts so."""
         if not 0 < len(self.normalized_text) <= MAX_SHORT_TITLE_LENGTH:
-            return [self.build_filter()]
-        return [
-            TextFilter(title=self.normalized_text, is_selective=True),
-            self.build_filter()._replace(excluded_title=self.normalized_text),
-        ]
+            return [self.find_filter()]
+        book_ids = select_books_by_title(normalized_title=self.normalized_text).fetch_rows()
+        return [TextFilter(book_ids), self.find_filter()._replace(excluded_book_ids=book_ids)]
 
-    def build_corrected_filter(self) -> TextFilter | None:
+    def find_corrected_filter(self) -> TextFilter | None:
         """Return a filter that allows one typo in each word, or None if there can be no typo."""
-        # A search for "dune" that finds no listing must not offer "June" instead.
-        if self.isbn13 or not self.tokens or select_exact_books(words=self.tokens).fetch_first():
+        if self.isbn13 or not self.tokens or self.is_spelled_as_in_catalog():
             return None
-        corrections_by_token = find_corrections(self.tokens)
-        if not corrections_by_token:
-            return None
-        words = (
-            WordFilter(f" {token}", corrections_by_token.get(token, [])) for token in self.tokens
-        )
-        return TextFilter(words=tuple(words), is_selective=True)
+        if corrections_by_token := find_corrections(self.tokens):
+            return find_word_filter(self.tokens, corrections_by_token=corrections_by_token)
+        return None
+
+    def is_spelled_as_in_catalog(self) -> bool:
+        """A search for "dune" that finds no listing must not offer "June" instead."""
+        return bool(find_book_ids(build_whole_word_query(self.tokens)))
 
 
-def is_selective_token(token: str) -> bool:
-    return len(token) >= MIN_SELECTIVE_TOKEN_LENGTH or bool(CJK_CHARACTER.match(token))
+def find_word_filter(
+    tokens: list[str], *, corrections_by_token: dict[str, list[str]]
+) -> TextFilter:
+    """Name the matching books if they are few, and otherwise match the text of each item."""
+    # A shorter text starts the words of too many books to be worth the lookup.
+    if sum(map(len, tokens)) >= MIN_LOOKUP_LENGTH or any(map(is_selective_token, tokens)):
+        book_ids = find_book_ids(build_prefix_query(tokens, corrections_by_token))
+        if len(book_ids) <= MAX_BOOK_COUNT:
+            return TextFilter(book_ids)
+    # Normalized text has no `%`, `_` or backslash.
+    word_patterns = (
+        [f"% {token}%", *(f"% {word} %" for word in corrections_by_token.get(token, ()))]
+        for token in tokens
+    )
+    return TextFilter(word_patterns=tuple(word_patterns))
 
 
-@compile_query
-def select_exact_books(*, words: list[str]) -> QuerySet[Book, UUID]:
-    return BOOK_IDS.filter(Q(words__contains=words))
+def find_book_ids(word_query: WordQuery) -> list[UUID]:
+    # With a small limit, PostgreSQL would scan the table in the hope of an early match.
+    return select_books_by_words(word_query=word_query).fetch_rows(limit=MAX_BOOK_COUNT + 1)
+
+
+@prepare_query
+def select_books_by_words(*, word_query: WordQuery) -> QuerySet[Book, UUID]:
+    return Book.objects.filter(word_query.build_condition()).values_list("id", flat=True)
+
+
+@prepare_query
+def select_books_by_isbn(*, isbn13: str) -> QuerySet[Book, UUID]:
+    return Book.objects.filter(isbn13=isbn13).values_list("id", flat=True)
+
+
+@prepare_query
+def select_books_by_title(*, normalized_title: str) -> QuerySet[Book, UUID]:
+    return Book.objects.filter(normalized_title=normalized_title).values_list("id", flat=True)

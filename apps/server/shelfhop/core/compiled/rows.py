@@ -6,6 +6,7 @@ from typing import Any
 
 from django.db import DEFAULT_DB_ALIAS
 from django.db.models import Model, QuerySet
+from django.db.models.base import ModelState
 from django.db.models.query import FlatValuesListIterable, ModelIterable, ValuesListIterable
 from django.db.models.sql.compiler import SQLCompiler
 
@@ -34,22 +35,25 @@ def build_row_reader(queryset: QuerySet[Any, Any], compiler: SQLCompiler) -> Row
 
 
 def build_instance_reader(class_info: Any, compiler: SQLCompiler) -> RowReader:
-    """`class_info` describes the columns of one model, and of its `select_related` models."""
+    """`class_info` describes the columns of one model, and of the foreign keys that it joins."""
     model = class_info["model"]
     columns = slice(class_info["select_fields"][0], class_info["select_fields"][-1] + 1)
     field_names = [column.target.attname for column, *_ in compiler.select[columns]]
     key_index = columns.start + field_names.index(model._meta.pk.attname)
     related_readers = [
-        (related_info["local_setter"], build_instance_reader(related_info, compiler))
+        (related_info["field"].cache_name, build_instance_reader(related_info, compiler))
         for related_info in class_info.get("related_klass_infos", ())
     ]
 
     def read_instance(row: Sequence[Any]) -> Model | None:
         if row[key_index] is None:
             return None
-        instance: Model = model.from_db(DEFAULT_DB_ALIAS, field_names, row[columns])
-        for set_related, read_related in related_readers:
-            set_related(instance, read_related(row))
+        # Restored as unpickling does. `Model.from_db` takes five times as long.
+        instance: Model = object.__new__(model)
+        state = ModelState()
+        state.adding, state.db = False, DEFAULT_DB_ALIAS
+        state.fields_cache = {name: read_related(row) for name, read_related in related_readers}
+        vars(instance).update(zip(field_names, row[columns], strict=True), _state=state)
         return instance
 
     return read_instance

@@ -1,0 +1,78 @@
+"""Finds Books by the words of their title and authors, in PostgreSQL's `tsquery` syntax."""
+
+from collections.abc import Mapping, Sequence
+from typing import NamedTuple
+
+from django.db.models import BooleanField, Func, Q, TextField
+from django.db.models.functions import Cast
+
+from shelfhop.catalog.models import BOOK_WORDS
+from shelfhop.core.text import CJK_CHARACTER
+
+MAX_INDEXED_TOKEN_COUNT = 3
+MIN_SELECTIVE_TOKEN_LENGTH = 4
+
+
+class IndexedMatch(Func):
+    template = "%(expressions)s::tsquery"
+    arg_joiner = " @@ "
+    output_field = BooleanField()
+
+
+class UnindexedMatch(Func):
+    """The function behind `@@`, which PostgreSQL never looks up in an index."""
+
+    template = "TS_MATCH_VQ(%(expressions)s::tsquery)"
+    output_field = BooleanField()
+
+
+class WordQuery(NamedTuple):
+    """The index reads every book of a prefix such as "the", so it gets only the rarest tokens."""
+
+    indexed_terms: str
+    other_terms: str | None
+
+    def build_condition(self) -> Q:
+        condition = Q(IndexedMatch(BOOK_WORDS, Cast(self.indexed_terms, TextField())))
+        if self.other_terms is None:
+            return condition
+        return condition & Q(UnindexedMatch(BOOK_WORDS, Cast(self.other_terms, TextField())))
+
+
+def build_prefix_query(
+    tokens: Sequence[str], corrections_by_token: Mapping[str, list[str]] | None = None
+) -> WordQuery:
+    """Each token must start a word, unless the book has one of that token's corrections."""
+    corrections = corrections_by_token or {}
+    return build_word_query(
+        {
+            token: " | ".join(
+                [f"{quote_word(token)}:*", *map(quote_word, corrections.get(token, ()))]
+            )
+            for token in tokens
+        }
+    )
+
+
+def build_whole_word_query(tokens: Sequence[str]) -> WordQuery:
+    return build_word_query({token: quote_word(token) for token in tokens})
+
+
+def build_word_query(terms_by_token: dict[str, str]) -> WordQuery:
+    candidates = list(filter(is_selective_token, terms_by_token)) or list(terms_by_token)
+    indexed_tokens = sorted(candidates, key=len, reverse=True)[:MAX_INDEXED_TOKEN_COUNT]
+    other_tokens = [token for token in terms_by_token if token not in indexed_tokens]
+
+    def join_terms(tokens: list[str]) -> str:
+        return " & ".join(f"({terms_by_token[token]})" for token in tokens)
+
+    return WordQuery(join_terms(indexed_tokens), join_terms(other_tokens) or None)
+
+
+def is_selective_token(token: str) -> bool:
+    return len(token) >= MIN_SELECTIVE_TOKEN_LENGTH or bool(CJK_CHARACTER.match(token))
+
+
+def quote_word(word: str) -> str:
+    """`word` is normalized, so it has no quote or backslash."""
+    return f"'{word}'"
