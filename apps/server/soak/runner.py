@@ -4,6 +4,7 @@ from collections import Counter
 import aiohttp
 from django.core.management import call_command
 
+from dev.seed.users import MONTEVIDEO_ID
 from loadtest.processes import (
     Process,
     build_redis_process,
@@ -24,7 +25,6 @@ USER_COUNT = 50
 MESSAGES_PER_USER = 100
 # Below the access token's lifetime, so the clients need no refresh.
 MAX_DURATION_SECONDS = 12 * 60
-MONTEVIDEO_ID = 3441575
 COMMUNITY = {
     "name": "Soak test",
     "type": "club",

@@ -28,9 +28,10 @@ def decode_session_id(encoded_token: str, token_class: type[Token]) -> UUID:
 
 @prepare_query
 def select_session_user(*, session_id: UUID) -> QuerySet[User]:
-    return User.objects.filter(device_sessions=session_id, is_active=True).annotate(
-        blocked_user_ids=ArraySubquery(select_blocked_user_ids(OuterRef("id")))
-    )
+    blocked_user_ids = ArraySubquery(select_blocked_user_ids(OuterRef("id")))
+    users = User.objects.filter(device_sessions=session_id, is_active=True)
+    # The annotation fills the cached property of the same name.
+    return users.annotate(blocked_user_ids=blocked_user_ids)  # type: ignore[no-redef]
 
 
 def get_session_user(session_id: UUID) -> User:

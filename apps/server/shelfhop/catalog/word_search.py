@@ -3,27 +3,24 @@
 from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 
-from django.db.models import BooleanField, Func, Q, TextField
-from django.db.models.functions import Cast
+from django.db.models import Q
 
 from shelfhop.catalog.models import BOOK_WORDS
+from shelfhop.core.lookups import TemplateLookup
 from shelfhop.core.text import CJK_CHARACTER
 
 MAX_INDEXED_TOKEN_COUNT = 3
 MIN_SELECTIVE_TOKEN_LENGTH = 4
 
 
-class IndexedMatch(Func):
-    template = "%(expressions)s::tsquery"
-    arg_joiner = " @@ "
-    output_field = BooleanField()
+class IndexedMatch(TemplateLookup):
+    template = "{lhs} @@ {rhs}::tsquery"
 
 
-class UnindexedMatch(Func):
+class UnindexedMatch(TemplateLookup):
     """The function behind `@@`, which PostgreSQL never looks up in an index."""
 
-    template = "TS_MATCH_VQ(%(expressions)s::tsquery)"
-    output_field = BooleanField()
+    template = "TS_MATCH_VQ({lhs}, {rhs}::tsquery)"
 
 
 class WordQuery(NamedTuple):
@@ -33,10 +30,10 @@ class WordQuery(NamedTuple):
     other_terms: str | None
 
     def build_condition(self) -> Q:
-        condition = Q(IndexedMatch(BOOK_WORDS, Cast(self.indexed_terms, TextField())))
+        condition = Q(IndexedMatch(BOOK_WORDS, self.indexed_terms))
         if self.other_terms is None:
             return condition
-        return condition & Q(UnindexedMatch(BOOK_WORDS, Cast(self.other_terms, TextField())))
+        return condition & Q(UnindexedMatch(BOOK_WORDS, self.other_terms))
 
 
 def build_prefix_query(

@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from shelfhop.chat.cards import CancellationReason, ExchangeKind, ExchangeState
 from shelfhop.chat.models import MAX_MESSAGE_LENGTH, MAX_SEQUENCE, Message
-from shelfhop.core.fields import EnumField
+from shelfhop.core.fields import LENGTH_MESSAGES, EnumField
 from shelfhop.core.serialization import RowSerializer
 
 
@@ -34,10 +34,7 @@ class NewMessageSerializer(serializers.Serializer[Any]):
     conversation_id = serializers.UUIDField()
     body = serializers.CharField(
         max_length=MAX_MESSAGE_LENGTH,
-        error_messages={
-            "blank": "Write a message.",
-            "max_length": "Use at most {max_length} characters.",
-        },
+        error_messages={**LENGTH_MESSAGES, "blank": "Write a message."},
     )
 
 

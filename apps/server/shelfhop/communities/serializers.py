@@ -16,14 +16,10 @@ from shelfhop.communities.models import (
     Membership,
 )
 from shelfhop.communities.selectors import CommunityScope, list_preview_members
-from shelfhop.core.fields import EnumField
+from shelfhop.core.fields import LENGTH_MESSAGES, EnumField
 from shelfhop.core.serialization import RowSerializer
 
 MAX_SEARCH_TEXT_LENGTH = 100
-LENGTH_MESSAGES = {
-    "min_length": "Use at least {min_length} characters.",
-    "max_length": "Use at most {max_length} characters.",
-}
 POST_TEXT_MESSAGES = {**LENGTH_MESSAGES, "blank": "Write something first."}
 
 

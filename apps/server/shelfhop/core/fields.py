@@ -5,6 +5,11 @@ from drf_spectacular.extensions import OpenApiSerializerFieldExtension
 from drf_spectacular.plumbing import ResolvedComponent
 from rest_framework import serializers
 
+LENGTH_MESSAGES = {
+    "min_length": "Use at least {min_length} characters.",
+    "max_length": "Use at most {max_length} characters.",
+}
+
 
 class EnumField(serializers.ChoiceField):
     """A choice whose OpenAPI component is named after its `TextChoices` class."""

@@ -3,29 +3,26 @@ from typing import Any
 from django.db.models import Field, ForeignObject, Lookup
 
 
-@Field.register_lookup
-@ForeignObject.register_lookup
-class AnyLookup(Lookup[Any]):
-    """`field__any=values` is `__in` with one array parameter, from a list or an expression.
+class TemplateLookup(Lookup[Any]):
+    """Formats `template` with both sides, and passes a right-hand value on unconverted."""
 
-    `__in` resolves, converts and quotes each value in Python, at several microseconds a value.
-    """
-
-    lookup_name = "any"
+    template: str
     prepare_rhs = False
-    operator = "="
 
     def as_sql(self, compiler: Any, connection: Any) -> Any:
-        column_sql, column_parameters = self.process_lhs(compiler, connection)
-        array_sql, array_parameters = self.process_rhs(compiler, connection)
-        return f"{column_sql} {self.operator} ANY({array_sql})", (
-            *column_parameters,
-            *array_parameters,
-        )
+        lhs_sql, lhs_parameters = self.process_lhs(compiler, connection)
+        rhs_sql, rhs_parameters = self.process_rhs(compiler, connection)
+        return self.template.format(lhs=lhs_sql, rhs=rhs_sql), (*lhs_parameters, *rhs_parameters)
 
 
-class LikeAnyLookup(AnyLookup):
-    """Matches text against an array of `LIKE` patterns."""
+@Field.register_lookup
+@ForeignObject.register_lookup
+class AnyLookup(TemplateLookup):
+    """`field__any=values` is `__in` with one array parameter, so its SQL suits any length."""
 
-    lookup_name = "like_any"
-    operator = "LIKE"
+    lookup_name = "any"
+    template = "{lhs} = ANY({rhs})"
+
+
+class LikeAnyLookup(TemplateLookup):
+    template = "{lhs} LIKE ANY({rhs})"

@@ -8,7 +8,7 @@ from rest_framework import serializers
 from shelfhop.accounts.serializers.users import PositionSerializer, UserIdentitySerializer
 from shelfhop.catalog.serializers import BookSerializer
 from shelfhop.chat.cards import CancellationReason, ExchangeKind, ExchangeState
-from shelfhop.core.fields import EnumField
+from shelfhop.core.fields import LENGTH_MESSAGES, EnumField
 from shelfhop.exchanges.meetings import LOCAL_TIME_FORMAT
 from shelfhop.exchanges.models import (
     MAX_MEETING_LABEL_LENGTH,
@@ -18,7 +18,6 @@ from shelfhop.exchanges.models import (
     Rating,
 )
 
-MAX_LENGTH_MESSAGE = "Use at most {max_length} characters."
 STARS_MESSAGE = "Choose from 1 to 5 stars."
 
 
@@ -103,7 +102,7 @@ class ProposalSerializer(serializers.Serializer[Any]):
 class NewMeetingSerializer(serializers.Serializer[Any]):
     label = serializers.CharField(  # type: ignore[assignment]
         max_length=MAX_MEETING_LABEL_LENGTH,
-        error_messages={"blank": "Name the place.", "max_length": MAX_LENGTH_MESSAGE},
+        error_messages={"blank": "Name the place.", **LENGTH_MESSAGES},
     )
     local_time = LocalTimeField()
     pin = PositionSerializer()
@@ -128,5 +127,5 @@ class NewRatingSerializer(serializers.Serializer[Any]):
         max_length=MAX_RATING_COMMENT_LENGTH,
         allow_blank=True,
         default="",
-        error_messages={"max_length": MAX_LENGTH_MESSAGE},
+        error_messages=LENGTH_MESSAGES,
     )

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from shelfhop.core.fields import EnumField
+from shelfhop.core.fields import LENGTH_MESSAGES, EnumField
 from shelfhop.moderation.models import Report
 
 
@@ -12,5 +12,5 @@ class ReportSerializer(serializers.Serializer[Report]):
         max_length=500,
         required=False,
         allow_blank=True,
-        error_messages={"max_length": "Use at most {max_length} characters."},
+        error_messages=LENGTH_MESSAGES,
     )

@@ -23,10 +23,10 @@ def test_pages_hold_each_own_item_once_and_newest_first(api_client, user):
     assert get_result_ids(first_page) + get_result_ids(second_page) == expected_ids
 
 
-def test_list_takes_three_queries(api_client, user, django_assert_num_queries):
+def test_list_takes_two_queries(api_client, user, django_assert_num_queries):
     OfferedItemFactory.create_batch(5, owner=user)
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         list_items(api_client)
 
 

@@ -1,8 +1,15 @@
 import pytest
 
+from shelfhop.search.text import MAX_BOOK_COUNT
 from tests.catalog.factories import BookFactory
 from tests.search.factories import create_copies, create_listing
 from tests.search.requests import get_all_results, get_search_page, get_titles
+
+
+@pytest.fixture(autouse=True, params=[MAX_BOOK_COUNT, 0], ids=["rare words", "common words"])
+def max_book_count(request, monkeypatch):
+    """Both ways of matching text must give the same results."""
+    monkeypatch.setattr("shelfhop.search.text.MAX_BOOK_COUNT", request.param)
 
 
 @pytest.fixture(autouse=True)
@@ -56,6 +63,36 @@ def test_unacceptable_text_is_a_field_error(api_client, text):
     response = api_client.get("/search", {"text": text})
 
     assert (response.status_code, list(response.json()["fields"])) == (400, ["text"])
+
+
+def test_tokens_beyond_the_indexed_ones_must_match(api_client):
+    create_listing("Harry Potter and the Goblet of Fire")
+
+    assert get_titles(api_client, text="harry potter goblet of ice") == []
+
+
+def test_text_too_long_for_the_item_is_read_from_the_book(api_client):
+    title = f"{'Very long ' * 25}Middlemarch"
+    create_listing(title)
+
+    assert get_titles(api_client, text="middlem") == [title]
+
+
+def test_word_longer_than_an_index_entry_is_found(api_client):
+    # Normalization turns each of these characters into three letters.
+    title = "\ufb03" * 300
+    create_listing(title)
+
+    assert get_titles(api_client, text=title) == [title]
+
+
+def test_edited_listing_is_found_by_its_new_title(api_client, other_client, other_user):
+    item = create_listing("Emma", owner=other_user)
+    body = {"kind": "offered", "condition": "good", "book": {"title": "Persuasion"}}
+
+    other_client.put(f"/library-items/{item.id}", body)
+
+    assert get_titles(api_client, text="persu") == ["Persuasion"]
 
 
 def test_blank_text_browses(api_client):

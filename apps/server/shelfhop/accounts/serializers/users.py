@@ -8,7 +8,7 @@ from shelfhop.accounts.selectors import get_displayed_distance_km
 from shelfhop.cities.geometry import convert_to_degrees
 from shelfhop.cities.registry import find_city
 from shelfhop.cities.serializers import CityIdField, CitySerializer
-from shelfhop.core.fields import EnumField
+from shelfhop.core.fields import LENGTH_MESSAGES, EnumField
 from shelfhop.core.images import UploadedImageField, get_thumbnail_url
 from shelfhop.core.languages import Language
 from shelfhop.core.serialization import RowSerializer, serialize_instance
@@ -78,11 +78,7 @@ class ProfileSerializer(serializers.Serializer[Any]):
     display_name = serializers.CharField(
         min_length=2,
         max_length=40,
-        error_messages={
-            "blank": "Enter your name.",
-            "min_length": "Use at least {min_length} characters.",
-            "max_length": "Use at most {max_length} characters.",
-        },
+        error_messages={**LENGTH_MESSAGES, "blank": "Enter your name."},
     )
     languages = serializers.ListField(
         child=EnumField(Language),

@@ -54,4 +54,4 @@ def open_cursor(cursor_class: type[RawCursor[Any]]) -> CursorWrapper:
         connection.make_debug_cursor if connection.queries_logged else connection.make_cursor
     )
     with connection.wrap_database_errors:
-        return wrap_cursor(cursor_class(connection.connection))
+        return wrap_cursor(cursor_class(connection.connection))  # type: ignore[arg-type]

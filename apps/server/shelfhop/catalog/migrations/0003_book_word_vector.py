@@ -6,20 +6,11 @@ from django.db.models.functions import Trim
 
 
 class Migration(migrations.Migration):
-    dependencies = [("catalog", "0001_initial")]
+    dependencies = [("catalog", "0002_cut_long_words")]
 
     operations = [
         migrations.RemoveIndex(model_name="book", name="book_search_text"),
         migrations.RemoveIndex(model_name="book", name="book_words"),
-        # Cuts words to the 200 characters of `build_search_text`, since a tsvector has a limit.
-        migrations.RunSQL(
-            r"""
-            UPDATE catalog_book
-            SET search_text = REGEXP_REPLACE(search_text, '([^ ]{200})[^ ]+', '\1', 'g')
-            WHERE LENGTH(search_text) > 200
-            """,
-            reverse_sql=migrations.RunSQL.noop,
-        ),
         migrations.AddIndex(
             model_name="book",
             index=GinIndex(
