@@ -2,10 +2,12 @@ from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.contrib.postgres.search import SearchVectorField
 from django.db import models
-from django.db.models import Func, Value
-from django.db.models.functions import Trim
+from django.db.models import Case, Func, Value, When
+from django.db.models.functions import Length, Trim
+from django.db.models.lookups import GreaterThan
 
 from shelfhop.core.models import UUIDModel
+from shelfhop.core.text import MAX_SEARCH_WORD_LENGTH
 
 MAX_TITLE_LENGTH = 300
 MAX_AUTHOR_LENGTH = 200
@@ -14,9 +16,24 @@ MAX_WORD_LENGTH = 40
 # Every lookup scans the entries that are not merged into a GIN index yet; the default is 4 MB.
 GIN_PENDING_LIST_KB = 64
 
+# `Book.search_text`, with each word cut to fit a tsvector.
+CUT_SEARCH_TEXT = Case(
+    When(
+        GreaterThan(Length("search_text"), MAX_SEARCH_WORD_LENGTH),
+        then=Func(
+            "search_text",
+            Value(f"([^ ]{{{MAX_SEARCH_WORD_LENGTH}}})[^ ]+"),
+            Value(r"\1"),
+            Value("g"),
+            function="REGEXP_REPLACE",
+            output_field=models.TextField(),
+        ),
+    ),
+    default="search_text",
+)
 # The words of `Book.search_text`, which are normalized already and so bypass PostgreSQL's parser.
 BOOK_WORDS = Func(
-    Func(Trim("search_text"), Value(" "), function="STRING_TO_ARRAY"),
+    Func(Trim(CUT_SEARCH_TEXT), Value(" "), function="STRING_TO_ARRAY"),
     function="ARRAY_TO_TSVECTOR",
     output_field=SearchVectorField(),
 )

@@ -46,7 +46,7 @@ def normalize_text(text: str) -> str:
 
 
 def split_tokens(normalized_text: str) -> list[str]:
-    """Return the distinct words of a query, cut as `build_search_text` cuts them."""
+    """Return the distinct words of a query, cut as the word index cuts them."""
     return list(dict.fromkeys(word[:MAX_SEARCH_WORD_LENGTH] for word in normalized_text.split()))
 
 
@@ -57,5 +57,4 @@ def build_search_text(*parts: str) -> str:
     """
     text = " ".join(parts)
     split_words = [APOSTROPHES.sub(" ", word) for word in text.split() if APOSTROPHES.search(word)]
-    words = normalize_text(" ".join([text, *split_words])).split()
-    return f" {' '.join(word[:MAX_SEARCH_WORD_LENGTH] for word in words)} "
+    return f" {normalize_text(' '.join([text, *split_words]))} "

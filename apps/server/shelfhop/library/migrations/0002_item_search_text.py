@@ -4,7 +4,7 @@ LISTED = models.Q(is_shared=True, kind="offered", status="available")
 
 
 class Migration(migrations.Migration):
-    dependencies = [("catalog", "0003_book_word_vector"), ("library", "0001_initial")]
+    dependencies = [("catalog", "0002_book_word_vector"), ("library", "0001_initial")]
 
     operations = [
         migrations.RemoveIndex(model_name="libraryitem", name="item_listed_cell"),

@@ -1,12 +1,28 @@
 from django.contrib.postgres.indexes import GinIndex
 from django.contrib.postgres.search import SearchVectorField
 from django.db import migrations
-from django.db.models import Func, Value
-from django.db.models.functions import Trim
+from django.db.models import Case, Func, TextField, Value, When
+from django.db.models.functions import Length, Trim
+from django.db.models.lookups import GreaterThan
+
+CUT_SEARCH_TEXT = Case(
+    When(
+        GreaterThan(Length("search_text"), 200),
+        then=Func(
+            "search_text",
+            Value("([^ ]{200})[^ ]+"),
+            Value(r"\1"),
+            Value("g"),
+            function="REGEXP_REPLACE",
+            output_field=TextField(),
+        ),
+    ),
+    default="search_text",
+)
 
 
 class Migration(migrations.Migration):
-    dependencies = [("catalog", "0002_cut_long_words")]
+    dependencies = [("catalog", "0001_initial")]
 
     operations = [
         migrations.RemoveIndex(model_name="book", name="book_search_text"),
@@ -15,7 +31,7 @@ class Migration(migrations.Migration):
             model_name="book",
             index=GinIndex(
                 Func(
-                    Func(Trim("search_text"), Value(" "), function="STRING_TO_ARRAY"),
+                    Func(Trim(CUT_SEARCH_TEXT), Value(" "), function="STRING_TO_ARRAY"),
                     function="ARRAY_TO_TSVECTOR",
                     output_field=SearchVectorField(),
                 ),
