@@ -43,9 +43,7 @@ def build_prefix_query(
     corrections = corrections_by_token or {}
     return build_word_query(
         {
-            token: " | ".join(
-                [f"{quote_word(token)}:*", *map(quote_word, corrections.get(token, ()))]
-            )
+            token: " | ".join([quote_prefix(token), *map(quote_word, corrections.get(token, ()))])
             for token in tokens
         }
     )
@@ -57,7 +55,11 @@ def build_whole_word_query(tokens: Sequence[str]) -> WordQuery:
 
 def build_word_query(terms_by_token: dict[str, str]) -> WordQuery:
     candidates = list(filter(is_selective_token, terms_by_token)) or list(terms_by_token)
-    indexed_tokens = sorted(candidates, key=len, reverse=True)[:MAX_INDEXED_TOKEN_COUNT]
+    longest_tokens = sorted(candidates, key=len, reverse=True)[:MAX_INDEXED_TOKEN_COUNT]
+    # The index can skip through the books of a whole word, so each of these narrows it cheaply.
+    indexed_tokens = [
+        token for token in terms_by_token if token in longest_tokens or CJK_CHARACTER.match(token)
+    ]
     other_tokens = [token for token in terms_by_token if token not in indexed_tokens]
 
     def join_terms(tokens: list[str]) -> str:
@@ -68,6 +70,11 @@ def build_word_query(terms_by_token: dict[str, str]) -> WordQuery:
 
 def is_selective_token(token: str) -> bool:
     return len(token) >= MIN_SELECTIVE_TOKEN_LENGTH or bool(CJK_CHARACTER.match(token))
+
+
+def quote_prefix(token: str) -> str:
+    """A CJK character is always a whole word."""
+    return quote_word(token) if CJK_CHARACTER.match(token) else f"{quote_word(token)}:*"
 
 
 def quote_word(word: str) -> str:

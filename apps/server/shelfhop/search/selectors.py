@@ -21,7 +21,7 @@ from shelfhop.search.text import TextFilter
 FIRST_STEP_KM = 0.5
 # Adds the eight cells around it.
 FIRST_FILTERED_STEP_KM = 1.6
-MAX_STEP_GROWTH = 2.5
+MAX_STEP_GROWTH = 2
 # An area of more than this share of the radius saves too little to be worth a query.
 MAX_STEP_SHARE = 0.7
 MAX_NEARBY_COUNT = 1000
