@@ -43,6 +43,8 @@ export const files: FileService = {
   async createUploadPart({ uri, name, type }) {
     return new File([await readFile(uri)], name, { type });
   },
+  // The preview deletes no file at launch.
+  async retainFile() {},
   async deleteFile({ uri }) {
     const cache = await caches.open(CACHE_NAME);
     await cache.delete(uri);

@@ -1,4 +1,4 @@
-/** A JSON-serializable reference to a file that stays on the device until `deleteFile`. */
+/** A JSON-serializable reference to a file, which the next launch deletes unless it is retained. */
 export interface LocalFile {
   uri: string;
   name: string;
@@ -18,6 +18,8 @@ export interface TextFile {
 export interface FileService {
   /** The value of a file field in a request that uses `MULTIPART_REQUEST_OPTIONS`. */
   createUploadPart(file: LocalFile): Promise<Blob>;
+  /** Keeps the file across launches, until `deleteFile`. */
+  retainFile(file: LocalFile): Promise<void>;
   /** Does nothing if the file does not exist. */
   deleteFile(file: LocalFile): Promise<void>;
   /** Opens the system's save dialog. */

@@ -36,6 +36,7 @@ export function createFakeDeviceServices(overrides: Partial<DeviceServices> = {}
     documentPicker: { pickTextDocument: jest.fn().mockResolvedValue(null) },
     files: {
       createUploadPart: jest.fn(async ({ name }) => new Blob([name])),
+      retainFile: jest.fn().mockResolvedValue(undefined),
       deleteFile: jest.fn().mockResolvedValue(undefined),
       saveTextFile: jest.fn().mockResolvedValue('saved'),
     },

@@ -16,6 +16,10 @@ export const blobUtil = {
   fs: {
     dirs: { DocumentDir: '/documents', CacheDir: '/cache', MainBundleDir: '/bundle' },
     exists: async (path: string) => fileContents.has(path),
+    ls: async (directory: string) =>
+      [...fileContents.keys()]
+        .filter((path) => path.startsWith(`${directory}/`))
+        .map((path) => path.slice(directory.length + 1)),
     stat: async (path: string) => ({ size: readExistingFile(path).length }),
     writeFile: async (path: string, content: string) => void fileContents.set(path, content),
     async mv(path: string, destination: string) {

@@ -3,7 +3,12 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 
 import type { FileService } from '../files';
 import { catchCancellation } from './documentDialog';
-import { convertPathToUri, getStoredFilePath } from './fileStorage';
+import {
+  convertPathToUri,
+  deleteStoredFile,
+  getStoredFilePath,
+  retainStoredFile,
+} from './fileStorage';
 
 const { fs } = ReactNativeBlobUtil;
 
@@ -18,11 +23,12 @@ export const files: FileService = {
     return { uri: convertPathToUri(path), name: file.name, type: file.type } as unknown as Blob;
   },
 
-  async deleteFile(file) {
-    const path = getStoredFilePath(file);
-    if (await fs.exists(path)) {
-      await fs.unlink(path);
-    }
+  retainFile(file) {
+    return retainStoredFile(getStoredFilePath(file));
+  },
+
+  deleteFile(file) {
+    return deleteStoredFile(getStoredFilePath(file));
   },
 
   async saveTextFile({ name, type, content }) {

@@ -181,7 +181,7 @@ test('a reserved item offers no change of its book or terms', async () => {
   expect(screen.queryByRole('button', { name: 'Edit book details' })).toBeNull();
 });
 
-test('leaving asks first, and then deletes the unsaved photo file', async () => {
+async function renderWithPickedPhoto() {
   const file = { uri: 'file:///photo.jpg', name: 'photo.jpg', type: 'image/jpeg', size: 10 };
   const { deviceServices } = await renderAddBook();
   jest
@@ -190,6 +190,21 @@ test('leaving asks first, and then deletes the unsaved photo file', async () => 
   await pressButton('Add photo');
   await pressButton('Choose from gallery');
   await screen.findByRole('button', { name: 'View photo 1' });
+  return { deviceServices, file };
+}
+
+test('saving retains the photo file for the outbox', async () => {
+  const { deviceServices, file } = await renderWithPickedPhoto();
+  await typeText('Title', 'Emma');
+
+  await pressButton('Add to Offered');
+
+  await screen.findByText('Added to Offered');
+  expect(deviceServices.files.retainFile).toHaveBeenCalledWith(file);
+});
+
+test('leaving asks first, and then deletes the unsaved photo file', async () => {
+  const { deviceServices, file } = await renderWithPickedPhoto();
 
   await pressButton('Back');
   await pressButton('Discard');

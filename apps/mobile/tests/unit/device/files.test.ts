@@ -5,6 +5,7 @@ import { VisionCamera } from 'react-native-vision-camera';
 
 import { documentPicker } from '@/device/native/documentPicker';
 import { files } from '@/device/native/files';
+import { deleteTemporaryFiles, getStoredFilePath } from '@/device/native/fileStorage';
 import { imagePicker } from '@/device/native/imagePicker';
 
 jest.mock(
@@ -98,6 +99,41 @@ describe('documentPicker', () => {
     jest.mocked(pick).mockRejectedValue(CANCELLATION);
 
     expect(await documentPicker.pickTextDocument()).toBeNull();
+  });
+});
+
+describe('deleteTemporaryFiles', () => {
+  async function pickImage() {
+    jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [await createTemporaryAsset()] });
+    const result = await imagePicker.pickImages({ source: 'gallery', maxCount: 1 });
+    return result.files[0];
+  }
+
+  test('leaves nothing of a picked file', async () => {
+    await deleteTemporaryFiles();
+    const expectedNames = await fs.ls('/documents');
+    await pickImage();
+
+    await deleteTemporaryFiles();
+
+    expect(await fs.ls('/documents')).toEqual(expectedNames);
+  });
+
+  test('keeps a retained file', async () => {
+    const file = await pickImage();
+    await files.retainFile(file);
+
+    await deleteTemporaryFiles();
+
+    expect(await fs.exists(getStoredFilePath(file))).toBe(true);
+  });
+
+  test('keeps a file that version 1.0.0 stored', async () => {
+    await fs.writeFile('/documents/queued.jpg', 'image');
+
+    await deleteTemporaryFiles();
+
+    expect(await fs.exists('/documents/queued.jpg')).toBe(true);
   });
 });
 

@@ -51,6 +51,7 @@ export function useItemSubmit({ form, item, sourceBook }: ItemSubmitOptions): {
       form.setError('root', { message: `This book is already in ${KIND_LABELS[kind]}.` });
       return;
     }
+    await Promise.all(values.addedPhotos.map(({ file }) => files.retainFile(file)));
     await saveLibraryItem(input);
     isSavedRef.current = true;
     showToast(item ? 'Changes saved' : `Added to ${KIND_LABELS[kind]}`);
