@@ -20,7 +20,6 @@ export function Logo({ size = 40 }: { size?: number }) {
           <Rect x={8} y={37} width={32} height={2.5} rx={1.25} />
         </G>
       </Svg>
-
       <Text variant="heading" role="none">
         Shelfhop
       </Text>

@@ -13,7 +13,7 @@ import { CoverGrid } from '@/features/auth/CoverGrid';
 import { LinkPrompt } from '@/features/auth/LinkPrompt';
 import type { RootScreenProps } from '@/navigation/types';
 import { createStyles } from '@/theme/createStyles';
-import { spacing } from '@/theme/metrics';
+import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const styles = useStyles();
@@ -21,9 +21,20 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { isNarrow } = useCompactWindow();
   const isPhoneSignInAvailable = useIsPhoneSignInAvailable();
   const hasSessionExpired = useSessionStore((session) => session.hasExpired);
+  const isEmailOnly = isPhoneSignInAvailable === false;
 
-  const openRegistration = () => navigation.navigate('Registration');
-  const openSignIn = () => navigation.navigate('SignIn');
+  const registrationAction = {
+    question: 'New here?',
+    label: 'Create account',
+    onPress: () => navigation.navigate('Registration'),
+  };
+  const signInAction = {
+    question: 'Have an account?',
+    label: 'Sign in',
+    onPress: () => navigation.navigate('SignIn'),
+  };
+  const primaryAction = hasSessionExpired ? signInAction : registrationAction;
+  const secondaryAction = hasSessionExpired ? registrationAction : signInAction;
 
   return (
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.scrollContent}>
@@ -40,12 +51,8 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
             Swap the books you've finished with readers near you. Free, with no ads.
           </Text>
         )}
-        {hasSessionExpired ? (
-          <Button label="Sign in" onPress={openSignIn} />
-        ) : (
-          <Button label="Create account" onPress={openRegistration} />
-        )}
-        <View style={styles.phoneSlot}>
+        <Button label={primaryAction.label} onPress={primaryAction.onPress} />
+        <View style={styles.buttonSlot}>
           {isPhoneSignInAvailable && (
             <Button
               label="Continue with phone"
@@ -54,12 +61,23 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
               onPress={() => navigation.navigate('PhoneSignIn')}
             />
           )}
+          {isEmailOnly && (
+            <Button
+              label={secondaryAction.label}
+              variant="secondary"
+              onPress={secondaryAction.onPress}
+            />
+          )}
         </View>
-        {hasSessionExpired ? (
-          <LinkPrompt question="New here?" label="Create account" onPress={openRegistration} />
-        ) : (
-          <LinkPrompt question="Have an account?" label="Sign in" onPress={openSignIn} />
-        )}
+        <View style={styles.captionSlot}>
+          {isEmailOnly ? (
+            <Text variant="caption" align="center">
+              All you need is an email address.
+            </Text>
+          ) : (
+            <LinkPrompt {...secondaryAction} />
+          )}
+        </View>
       </View>
     </ScrollView>
   );
@@ -71,6 +89,7 @@ const useStyles = createStyles((colors) => ({
   content: { gap: spacing.md, marginTop: -40, paddingHorizontal: spacing.xl },
   headline: { marginTop: spacing.sm },
   description: { marginBottom: spacing.md },
-  // The server reports phone sign-in after the first render; a fixed slot keeps the buttons still.
-  phoneSlot: { minHeight: 52 },
+  // The server reports phone sign-in after the first render; fixed slots keep the buttons still.
+  buttonSlot: { minHeight: 52 },
+  captionSlot: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
 }));

@@ -37,6 +37,16 @@ test.each([
   },
 );
 
+test('without phone sign-in, Welcome offers Sign in as its second button', async () => {
+  mockApi('get', '/auth/options', { is_phone_sign_in_available: false });
+  const { onNavigate } = await renderScreen(WelcomeScreen, { me: null });
+  await screen.findByText('All you need is an email address.');
+
+  await pressButton('Sign in');
+
+  expect(onNavigate).toHaveBeenCalledWith('SignIn', undefined);
+});
+
 test('a rate-limited request leads to the code that was already sent', async () => {
   mockApi('post', '/auth/phone/request', respondWithError(429, 'rate_limited'));
   const { onNavigate } = await renderScreen(PhoneSignInScreen, { me: null });
