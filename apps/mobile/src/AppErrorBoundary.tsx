@@ -7,15 +7,16 @@ import { useConnectivity } from './state/connectivity';
 
 /** A reset drops the stored cache, because a malformed response in it would throw again. */
 export function AppErrorBoundary({ children }: { children: ReactNode }) {
-  const hasResetRef = useRef(false);
+  const hasKeptCacheRef = useRef(false);
 
   function handleReset(): void {
     // Without the server, the cache is the only copy to read, so it gets a second attempt.
-    if (useConnectivity.getState() === 'online' || hasResetRef.current) {
+    const keepsCache = useConnectivity.getState() !== 'online' && !hasKeptCacheRef.current;
+    if (!keepsCache) {
       // Storage operations run in order, so this precedes the new session's first read.
       void Promise.allSettled([removeAccountCache()]);
     }
-    hasResetRef.current = true;
+    hasKeptCacheRef.current = keepsCache;
   }
 
   return (

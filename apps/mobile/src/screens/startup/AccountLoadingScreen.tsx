@@ -1,9 +1,9 @@
 import { useMe } from '@/api/hooks/me';
 import { Button } from '@/components/Button';
+import { ListSkeleton } from '@/components/ListSkeleton';
 import { QueryStateView } from '@/components/QueryStateView';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { signOutWithConfirmation } from '@/features/profile/signOutWithConfirmation';
-import { ListSkeleton } from '@/components/ListSkeleton';
 
 /** Shown when the phone has a session but no stored profile, as after the cache is dropped. */
 export function AccountLoadingScreen() {

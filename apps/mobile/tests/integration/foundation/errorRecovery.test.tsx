@@ -71,6 +71,20 @@ test('Back to Home does not open the launch link again', async () => {
   expect(getCurrentRoute()?.name).toBe('Home');
 });
 
+test('after a recovery online, Back to Home keeps the stored responses offline', async () => {
+  await renderHome();
+  await crashScreen();
+  await pressButton('Back to Home');
+  await findMatchCard();
+  await waitFor(async () => expect(await readStoredMatches()).toBeDefined());
+  await setOnline(false);
+  await crashScreen();
+
+  await pressButton('Back to Home');
+
+  expect(await findMatchCard()).toBeOnTheScreen();
+});
+
 describe('offline', () => {
   beforeEach(async () => {
     await renderHome();
