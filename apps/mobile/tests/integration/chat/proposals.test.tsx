@@ -1,8 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildBook, buildItemSummary, buildListing } from '@tests/fixtures/books';
 import { buildExchange, CONVERSATION_ID, PEER_ID } from '@tests/fixtures/chat';
 import { pressButton, pressByRole } from '@tests/support/controls';
 import { buildPage, mockApi } from '@tests/support/server';
+import { Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { create } from 'zustand';
 
 import { mockChat, renderChat } from './support';
 
@@ -51,6 +54,51 @@ test('a chat opened from a gift match asks for a book in mode either in one pres
   await waitFor(() =>
     expect(requests[0]?.body).toMatchObject({ give_item_id: peerItem.id, return_item_id: null }),
   );
+});
+
+describe('the suggested proposal', () => {
+  const useKeyboardStore = create(() => ({ isVisible: false }));
+  const defaultWindow = Dimensions.get('window');
+
+  function setKeyboardVisible(isVisible: boolean) {
+    act(() => useKeyboardStore.setState({ isVisible }));
+  }
+
+  async function renderSuggestion(windowHeight: number) {
+    Dimensions.set({ window: { ...defaultWindow, height: windowHeight } });
+    jest.mocked(useKeyboardState).mockImplementation(useKeyboardStore);
+    mockProposals();
+    await renderChat({
+      userId: PEER_ID,
+      proposal: { ownItemId: ownItem.id, peerItemId: peerItem.id },
+    });
+    await screen.findByRole('button', { name: 'Propose swap' });
+  }
+
+  afterEach(() => {
+    setKeyboardVisible(false);
+    act(() => Dimensions.set({ window: defaultWindow }));
+  });
+
+  test.each([
+    [568, 0],
+    [844, 1],
+  ])('with the keyboard in a window %d high has %d button', async (windowHeight, expectedCount) => {
+    await renderSuggestion(windowHeight);
+
+    setKeyboardVisible(true);
+
+    expect(screen.queryAllByRole('button', { name: 'Propose swap' })).toHaveLength(expectedCount);
+  });
+
+  test('returns when the keyboard closes', async () => {
+    await renderSuggestion(568);
+    setKeyboardVisible(true);
+
+    setKeyboardVisible(false);
+
+    expect(screen.getByRole('button', { name: 'Propose swap' })).toBeOnTheScreen();
+  });
 });
 
 test("a chat opened from a listing asks only for the user's own book", async () => {

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { getNotificationPreferencesQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import { queryClient } from '@/api/queryClient';
 import { getCurrentUserId } from '@/auth/sessionStore';
 import { OUTBOXES } from '@/outbox/outboxes';
 import { AccountDeletionScreen } from '@/screens/profile/AccountDeletionScreen';
@@ -38,6 +40,10 @@ test('a notification switch sends only its own preference', async () => {
   await screen.findByText('Saved');
   expect(requests[0]?.body).toEqual({ messages: false });
   expect(await screen.findByRole('switch', { name: 'Messages', checked: false })).toBeOnTheScreen();
+  // The switch is also off while the save is pending, so it does not prove that the response is kept.
+  expect(queryClient.getQueryData(getNotificationPreferencesQueryKey())).toMatchObject({
+    messages: false,
+  });
 });
 
 test('a switch moves back when its save fails', async () => {
