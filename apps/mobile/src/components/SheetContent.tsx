@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
@@ -17,12 +17,15 @@ export interface SheetContentProps {
   children?: ReactNode;
 }
 
-function SheetBody({
-  title,
-  size = 'content',
-  footer,
-  children,
-}: SheetContentProps & { isFrozen: boolean }) {
+interface SheetBodyProps extends SheetContentProps {
+  /** The height below the handle when the sheet is at its tallest. */
+  availableHeight: number;
+  isFrozen: boolean;
+}
+
+function SheetBody({ title, size = 'content', footer, children, availableHeight }: SheetBodyProps) {
+  const [hasOverflowed, setHasOverflowed] = useState(false);
+  const isFooterPinned = Boolean(footer) && (size === 'full' || hasOverflowed);
   const paddingBottom = useBottomBarOffset() + spacing.xs;
   // The sheet has no height before its first layout, and an unbounded list would mount every row.
   const maxHeight = useWindowDimensions().height;
@@ -31,6 +34,19 @@ function SheetBody({
       {title}
     </Text>
   );
+  // Not BottomSheetFooter, which overlays the content and so could cover a focused input.
+  const pinnedFooter = isFooterPinned && (
+    <>
+      <Divider />
+      <View style={[styles.footer, styles.pinnedFooter, { paddingBottom }]}>{footer}</View>
+    </>
+  );
+
+  function handleContentSizeChange(_width: number, height: number) {
+    if (height > availableHeight) {
+      setHasOverflowed(true);
+    }
+  }
 
   return (
     <IsInSheetContext value>
@@ -40,21 +56,30 @@ function SheetBody({
           <HasFooterContext value={Boolean(footer)}>
             <View style={styles.fill}>{children}</View>
           </HasFooterContext>
-          {footer ? (
-            <>
-              <Divider />
-              <View style={[styles.footer, styles.fixedFooter, { paddingBottom }]}>{footer}</View>
-            </>
-          ) : null}
+          {pinnedFooter}
         </View>
       ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom }]}>
-            {heading}
-            {children}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
-          </View>
-        </BottomSheetScrollView>
+        <>
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            onContentSizeChange={handleContentSizeChange}
+          >
+            <View
+              style={[
+                styles.content,
+                // The sheet takes its height from this view, and must not shrink without the footer.
+                isFooterPinned
+                  ? { minHeight: availableHeight, paddingBottom: spacing.lg }
+                  : { paddingBottom },
+              ]}
+            >
+              {heading}
+              {children}
+              {footer && !isFooterPinned ? <View style={styles.footer}>{footer}</View> : null}
+            </View>
+          </BottomSheetScrollView>
+          {pinnedFooter}
+        </>
       )}
     </IsInSheetContext>
   );
@@ -68,5 +93,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
   fixedHeading: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   footer: { gap: 10 },
-  fixedFooter: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  pinnedFooter: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });

@@ -17,6 +17,7 @@ import { useAndroidBackHandler } from './useAndroidBackHandler';
 
 const ANIMATION_CONFIG = { duration: durations.slow, easing: Easing.out(Easing.cubic) };
 const FULL_SNAP_POINTS = ['100%'];
+const HANDLE_HEIGHT = 31;
 
 // Only a vertical drag moves the sheet, which leaves horizontal ones to sliders and chip rows.
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
@@ -29,7 +30,7 @@ export interface SheetPanelProps extends SheetContentProps {
 export function SheetPanel({ isOpen, onClose, ...contentProps }: SheetPanelProps) {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top + spacing.xl;
-  const windowHeight = useWindowDimensions().height;
+  const maxHeight = useWindowDimensions().height - topInset;
   const sheetRef = useRef<BottomSheet>(null);
   const [dragCloseCount, setDragCloseCount] = useState(0);
   const isFull = contentProps.size === 'full';
@@ -83,7 +84,7 @@ export function SheetPanel({ isOpen, onClose, ...contentProps }: SheetPanelProps
         topInset={topInset}
         snapPoints={isFull ? FULL_SNAP_POINTS : undefined}
         enableDynamicSizing={!isFull}
-        maxDynamicContentSize={windowHeight - topInset}
+        maxDynamicContentSize={maxHeight}
         enablePanDownToClose
         enableContentPanningGesture={!isFull}
         activeOffsetY={DRAG_THRESHOLD}
@@ -93,7 +94,11 @@ export function SheetPanel({ isOpen, onClose, ...contentProps }: SheetPanelProps
         backgroundComponent={null}
         style={styles.sheet}
       >
-        <SheetContent {...contentProps} isFrozen={!isOpen} />
+        <SheetContent
+          {...contentProps}
+          availableHeight={maxHeight - HANDLE_HEIGHT}
+          isFrozen={!isOpen}
+        />
       </BottomSheet>
     </View>
   );
@@ -117,6 +122,6 @@ const useStyles = createStyles((colors) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,
   },
-  handle: { alignItems: 'center', paddingTop: 10, paddingBottom: spacing.lg },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: 10 },
   handleBar: { width: 36, height: 5, borderRadius: radii.pill, backgroundColor: colors.outline },
 }));

@@ -4,8 +4,7 @@ import { z } from 'zod';
 
 import { createReport, type ReportReason } from '@/api/generated';
 import { useServerForm } from '@/api/useServerForm';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { FormFooter } from '@/components/FormFooter';
 import { FormTextField } from '@/components/FormTextField';
 import { ListGroup } from '@/components/ListGroup';
 import { OptionRow } from '@/components/OptionRow';
@@ -25,7 +24,7 @@ const reportSchema = z.object({ reason: z.enum(REASONS), details: z.string() });
 /** Mount once, in the signed-in tree. `openReportSheet` opens it. */
 export function ReportSheet() {
   const target = useReportStore((state) => state.target);
-  const { form, submit, isSubmitting, formError } = useServerForm({
+  const { form, ...submission } = useServerForm({
     schema: reportSchema,
     defaultValues: { details: '' },
     onSubmit: sendReport,
@@ -60,14 +59,7 @@ export function ReportSheet() {
       isOpen={target !== null}
       onClose={() => void requestClose()}
       title={target ? REPORT_TITLES[target.targetType] : ''}
-      footer={
-        <Button
-          label="Send report"
-          isDisabled={!selectedReason}
-          isBusy={isSubmitting}
-          onPress={submit}
-        />
-      }
+      footer={<FormFooter submitLabel="Send report" isDisabled={!selectedReason} {...submission} />}
     >
       <Text color="textSecondary">
         A moderator will review it. Only moderators see who sent a report.
@@ -91,7 +83,6 @@ export function ReportSheet() {
         maxLength={MAX_DETAILS_LENGTH}
         maxCount={MAX_DETAILS_LENGTH}
       />
-      {formError ? <Banner tone="danger" message={formError} /> : null}
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { BackHandler, Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { ActionSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
@@ -59,6 +59,20 @@ test('a sheet that reopens while it is closing starts with new content', async (
   await pressButton('Open');
 
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('');
+});
+
+test.each([
+  [200, 1],
+  [2_000, 0],
+])('a sheet with content %d high scrolls %d footer button', async (height, expectedCount) => {
+  const footer = <Button label="Done" onPress={jest.fn()} />;
+  await renderComponent(<Sheet isOpen onClose={jest.fn()} title="Genre" footer={footer} />);
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+
+  fireEvent(scrollView, 'contentSizeChange', 320, height);
+
+  expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  expect(within(scrollView).queryAllByText('Done')).toHaveLength(expectedCount);
 });
 
 test('an open sheet hides the screen behind it from TalkBack', async () => {
