@@ -25,7 +25,8 @@ import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
 const MAX_COMMENT_LENGTH = 300;
-const LONG_QUESTION_LENGTH = 32;
+// A longer name could break inside the word, so the question omits it.
+const MAX_NAME_LENGTH = 14;
 const STAR_DESCRIPTIONS = ['Tap a star', 'Bad', 'Not great', 'Fine', 'Very good', 'Excellent'];
 
 const ratingSchema = z.object({
@@ -45,7 +46,11 @@ export function RatingForm({ exchange }: { exchange: Exchange }) {
     onSubmit: sendRating,
   });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.dirtyFields.comment === true);
-  const question = peer ? `How did it go\nwith ${getPeerName(peer)}?` : 'How did it go?';
+  const peerName = peer && getPeerName(peer);
+  const question =
+    peerName && peerName.length <= MAX_NAME_LENGTH
+      ? `How did it go\nwith ${peerName}?`
+      : 'How did it go?';
 
   async function sendRating(rating: z.infer<typeof ratingSchema>) {
     await ratingMutation.mutateAsync(rating);
@@ -65,11 +70,7 @@ export function RatingForm({ exchange }: { exchange: Exchange }) {
         <Text variant="label" color="successText">
           {getExchangeNoun(exchange)} completed
         </Text>
-        <Text
-          variant={isShort || question.length > LONG_QUESTION_LENGTH ? 'heading' : 'title'}
-          align="center"
-          style={styles.question}
-        >
+        <Text variant={isShort ? 'heading' : 'title'} align="center" style={styles.question}>
           {question}
         </Text>
       </View>

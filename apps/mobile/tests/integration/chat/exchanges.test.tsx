@@ -1,7 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { socketServer } from '@tests/fakes/socketServer';
-import { buildCard, buildExchange, CONVERSATION_ID, MEETING, PEER_ID } from '@tests/fixtures/chat';
-import { CURRENT_USER_ID } from '@tests/fixtures/users';
+import {
+  buildCard,
+  buildConversation,
+  buildExchange,
+  CONVERSATION_ID,
+  MEETING,
+  PEER_ID,
+} from '@tests/fixtures/chat';
+import { buildUserSummary, CURRENT_USER_ID } from '@tests/fixtures/users';
 import { pressButton, pressByRole } from '@tests/support/controls';
 import { setOnline } from '@tests/support/environment';
 import { getCurrentRoute } from '@tests/support/render';
@@ -122,6 +129,19 @@ test("Rate opens when the peer's mark completes the exchange", async () => {
   });
 
   expect(await screen.findByText('How did it go with Ana?')).toBeOnTheScreen();
+});
+
+test('Rate omits a name that is too long for its title', async () => {
+  const exchange = buildExchange({ state: 'completed', can_rate: true });
+  const peer = buildUserSummary({ id: PEER_ID, display_name: 'Wolfeschlegelsteinhausen' });
+  const conversation = buildConversation({ peer });
+  mockChat({ conversation, exchanges: [exchange], messages: [buildCard(1, exchange)] });
+  await renderChat();
+  await layOutTimeline();
+
+  await pressButton('Leave a rating');
+
+  expect(await screen.findByText('How did it go?')).toBeOnTheScreen();
 });
 
 describe('a completed exchange', () => {
