@@ -71,6 +71,10 @@ test('account loading', async ({ openApp }) => {
   await page.reload();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureState(page, 'account-error');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Connect once/)).toBeVisible();
+  await captureState(page, 'account-offline');
 });
 
 test('a rendering error', async ({ openApp }) => {
