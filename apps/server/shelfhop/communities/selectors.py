@@ -6,13 +6,14 @@ from django.shortcuts import get_object_or_404
 
 from shelfhop.accounts.models import User
 from shelfhop.accounts.selectors import USER_IDENTITY_FIELDS
+from shelfhop.catalog.models import Book
 from shelfhop.catalog.selectors import BOOK_FIELDS
 from shelfhop.communities.errors import AdminRequiredError, MembershipRequiredError
 from shelfhop.communities.models import BoardPost, Community, Membership
 from shelfhop.core.compiled.queries import CompiledQuery, compile_query, prepare_query
 from shelfhop.core.expressions import build_count_subquery
-from shelfhop.library.models import LISTED, LibraryItem
-from shelfhop.library.selectors import LISTING_FIELDS, LISTING_ROWS
+from shelfhop.library.models import LibraryItem
+from shelfhop.library.selectors import LISTED_ITEMS
 from shelfhop.search.text import SearchText, TextFilter
 
 MEMBER_PREVIEW_SIZE = 3
@@ -147,13 +148,13 @@ def list_community_listings(
 def select_member_listings(
     *, user: User, community_id: UUID, text_filter: TextFilter | None
 ) -> QuerySet[LibraryItem]:
+    """The items hold only their sort key, which a covering index can supply."""
     member_ids = Membership.objects.filter(community=community_id).filter_active().values("user")
-    items = LISTING_ROWS.visible_to(user).filter(LISTED, owner__in=member_ids)
+    items = LISTED_ITEMS.visible_to(user).filter(owner__in=member_ids)
     if text_filter is None:
-        return items.only("created_at", *LISTING_FIELDS).order_by("-created_at", "-id")
-    # Ordered by age, a rare text would make PostgreSQL walk every listing on the server.
-    return (
-        items.filter(text_filter.build_condition())
-        .annotate(title=F("book__title"))
-        .order_by("title", "id")
-    )
+        return items.only("created_at").order_by("-created_at", "-id")
+    # Ordered by age, a rare text would make PostgreSQL walk every listing on the server. With the
+    # title from a join, it may sort every book.
+    title = Subquery(Book.objects.filter(id=OuterRef("book")).values("title"))
+    matching_items = items.filter(text_filter.build_condition()).only("id")
+    return matching_items.annotate(title=title).order_by("title", "id")

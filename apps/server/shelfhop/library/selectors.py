@@ -14,11 +14,11 @@ from shelfhop.library.models import LISTED, NOT_GONE, LibraryItem
 
 # The columns that ItemSummarySerializer reads.
 ITEM_SUMMARY_FIELDS = ("condition", "mode", "status", *(f"book__{name}" for name in BOOK_FIELDS))
-# The columns that ListingSerializer reads.
-LISTING_FIELDS = (*ITEM_SUMMARY_FIELDS, *(f"owner__{name}" for name in USER_SUMMARY_FIELDS))
 
 LISTED_ITEMS = LibraryItem.objects.filter(LISTED)
-LISTING_ROWS = LibraryItem.objects.select_related("book", "owner").only(*LISTING_FIELDS)
+LISTING_ROWS = LibraryItem.objects.select_related("book", "owner").only(
+    *ITEM_SUMMARY_FIELDS, *(f"owner__{name}" for name in USER_SUMMARY_FIELDS)
+)
 
 
 def build_same_book_filter(items: Sequence[LibraryItem]) -> Q:

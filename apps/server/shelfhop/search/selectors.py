@@ -96,21 +96,25 @@ def find_nearest(
     if text_filter.book_ids == []:
         return []
     area = criteria.area
+    is_filtered = any(criteria.item_filter)
 
     def read_rows(step_area: SearchArea) -> list[tuple[int, UUID]]:
-        rows_in_bounds = select_nearest(
+        query = select_nearest(
             user=criteria.user,
             projection=area.projection,
             bounds=step_area.compute_bounds(has_latitude_list=step_area is not area),
             item_filter=criteria.item_filter,
             text_filter=text_filter,
-        ).fetch_rows(after=after[1:] if after else None, limit=limit)
+        )
+        if is_filtered and text_filter.book_ids:
+            # Without the values, PostgreSQL overrates the filters and ignores the few books.
+            query = query.disable_plan_reuse()
+        rows_in_bounds = query.fetch_rows(after=after[1:] if after else None, limit=limit)
         return [row for row in rows_in_bounds if row[0] <= step_area.max_squared_distance]
 
     is_expanding = text_filter.book_ids is None and not criteria.item_filter.cells
-    is_unfiltered = not (text_filter.word_patterns or any(criteria.item_filter))
     reached_km = math.sqrt(after.squared_distance) / DISTANCE_UNITS_PER_KM if after else 0
-    step_km = FIRST_STEP_KM if is_unfiltered else FIRST_FILTERED_STEP_KM
+    step_km = FIRST_FILTERED_STEP_KM if is_filtered or text_filter.word_patterns else FIRST_STEP_KM
     while is_expanding and reached_km + step_km <= area.radius_km * MAX_STEP_SHARE:
         rows = read_rows(SearchArea(area.projection, reached_km + step_km))
         if len(rows) == limit:

@@ -23,6 +23,7 @@ from shelfhop.communities.services.communities import (
     update_community,
 )
 from shelfhop.library.serializers import ListingSerializer
+from shelfhop.search.selectors import load_listings
 
 
 class CommunityApiView(ApiView):
@@ -83,7 +84,8 @@ class CommunityListingListView(ApiView):
     def get(self, request: Request, community_id: UUID) -> Response:
         query = self.validate_query(TextQuerySerializer)
         items = list_community_listings(user=self.user, community_id=community_id, **query)
-        return self.build_page_response(ListingSerializer, items)
+        listings = load_listings(self.user, [item.id for item in self.read_page(items)])
+        return self.build_list_response(ListingSerializer, listings)
 
 
 class RankingView(ApiView):

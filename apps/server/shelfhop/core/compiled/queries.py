@@ -1,9 +1,9 @@
 """Querysets that are built and compiled once, which otherwise costs more than running them."""
 
 from collections.abc import Callable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import lru_cache, wraps
-from typing import Any, Generic, ParamSpec, TypeVar
+from typing import Any, Generic, ParamSpec, Self, TypeVar
 
 from django.db.models import QuerySet
 
@@ -31,6 +31,9 @@ class CompiledQuery(Generic[Row]):
     def template(self) -> QuerySet[Any, Any]:
         """The queryset with placeholders, for reading its model and ordering."""
         return build_template(self.builder, self.shapes)
+
+    def disable_plan_reuse(self) -> Self:
+        return replace(self, reuses_plan=False)
 
     def fetch_rows(
         self, *, after: Sequence[object] | None = None, limit: int | None = None
