@@ -54,7 +54,6 @@ services:
     environment:
       POSTGRES_USER: shelfhop
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
-      # Under the plain C locale, the search index leaves out non-Latin text.
       POSTGRES_INITDB_ARGS: --encoding=UTF8 --locale=C.UTF-8
     volumes:
       - postgres:/var/lib/postgresql/data
