@@ -7,7 +7,7 @@ from django.db import transaction
 from django.db.models import F, Value
 from django.db.models.functions import Coalesce
 
-from shelfhop.accounts.models import User
+from shelfhop.accounts.models import User, select_blocked_user_ids
 from shelfhop.chat.errors import ConversationClosedError
 from shelfhop.chat.events import MESSAGE_NEW, MESSAGE_READ
 from shelfhop.chat.models import Conversation, Message, Participant
@@ -102,7 +102,8 @@ def mark_conversation_read(*, user: User, conversation_id: UUID, sequence: int) 
     )
 
     recipient_ids = [user.id]
-    if participant.peer_id not in user.blocked_user_ids:
+    # Read under the lock, since a block can follow authentication.
+    if participant.peer_id not in select_blocked_user_ids(user.id):
         conversation.participants.filter(peer=user).update(peer_last_read_sequence=sequence)
         recipient_ids.append(participant.peer_id)
     receipt = {"conversation_id": conversation_id, "user_id": user.id, "sequence": sequence}

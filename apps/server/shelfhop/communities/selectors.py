@@ -30,7 +30,7 @@ class CommunityScope(models.TextChoices):
     ALL = "all"
 
 
-def select_communities(user: User) -> QuerySet[Community]:
+def filter_communities(user: User) -> QuerySet[Community]:
     """Return the communities visible to `user`, with the values that depend on the viewer."""
     memberships = Membership.objects.filter(community=OuterRef("id"))
     blocked_members = memberships.filter_active().filter(
@@ -48,11 +48,11 @@ def select_communities(user: User) -> QuerySet[Community]:
 
 def list_communities(*, user: User, scope: str, text: str) -> CompiledQuery[Community]:
     prefixes = tuple(f" {token}" for token in SearchText.parse(text).tokens)
-    return select_scope(user=user, scope=CommunityScope(scope), prefixes=prefixes)
+    return select_communities(user=user, scope=CommunityScope(scope), prefixes=prefixes)
 
 
 @compile_query
-def select_scope(
+def select_communities(
     *, user: User, scope: CommunityScope, prefixes: tuple[str, ...]
 ) -> QuerySet[Community]:
     own_ids = (
@@ -60,7 +60,7 @@ def select_scope(
         .exclude(state=Membership.State.REMOVED)
         .values("community")
     )
-    communities = select_communities(user)
+    communities = filter_communities(user)
     for prefix in prefixes:
         communities = communities.filter(search_text__contains=prefix)
 
@@ -77,7 +77,7 @@ def get_community(*, user: User, community_id: UUID) -> Community:
 
 @prepare_query
 def select_community(*, user: User, community_id: UUID) -> QuerySet[Community]:
-    return select_communities(user).filter(id=community_id)
+    return filter_communities(user).filter(id=community_id)
 
 
 def get_joined_community(*, user: User, community_id: UUID) -> Community:

@@ -1,4 +1,4 @@
-from typing import Any
+from typing import Any, ClassVar
 
 from django.db.models import TextChoices
 from drf_spectacular.extensions import OpenApiSerializerFieldExtension
@@ -13,6 +13,9 @@ LENGTH_MESSAGES = {
 
 class EnumField(serializers.ChoiceField):
     """A choice whose OpenAPI component is named after its `TextChoices` class."""
+
+    # DRF's message quotes the input, which may be text that cannot be encoded.
+    default_error_messages: ClassVar = {"invalid_choice": "This is not a valid choice."}
 
     def __init__(self, enum: type[TextChoices], **kwargs: Any) -> None:
         self.enum = enum

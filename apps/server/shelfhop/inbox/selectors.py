@@ -53,7 +53,7 @@ def filter_participants(
 
 
 @prepare_query
-def list_participants(
+def select_participants(
     *, user: User, conversation_filter: ConversationFilter, ratable_since: datetime
 ) -> QuerySet[Participant]:
     participants = filter_participants(user, conversation_filter, ratable_since=ratable_since)

@@ -12,7 +12,7 @@ from shelfhop.inbox.selectors import (
     build_conversation_rows,
     count_conversations,
     get_conversation_row,
-    list_participants,
+    select_participants,
 )
 from shelfhop.inbox.serializers import (
     ConversationCountsSerializer,
@@ -30,7 +30,7 @@ class ConversationListView(ApiView):
     )
     def get(self, request: Request) -> Response:
         query = self.validate_query(ConversationListQuerySerializer)
-        participants = list_participants(
+        participants = select_participants(
             user=self.user,
             conversation_filter=ConversationFilter(query["filter"]),
             ratable_since=get_ratable_since(),

@@ -39,7 +39,7 @@ def get_own_item(*, owner: User, item_id: UUID) -> LibraryItem:
 
 
 @prepare_query
-def list_own_items(*, owner: User, kind: LibraryItem.Kind) -> QuerySet[LibraryItem]:
+def select_library_items(*, owner: User, kind: LibraryItem.Kind) -> QuerySet[LibraryItem]:
     items = filter_own_items(owner).filter(kind=kind).order_by("-created_at", "-id")
     return annotate_want_count(items, owner=owner) if kind == LibraryItem.Kind.OFFERED else items
 

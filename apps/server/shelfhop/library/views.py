@@ -9,7 +9,7 @@ from shelfhop.accounts.base_views import ApiView
 from shelfhop.core.rate_limits import enforce_rate_limit
 from shelfhop.library.models import LibraryItem
 from shelfhop.library.photos import add_photo, remove_photo
-from shelfhop.library.selectors import get_item_with_want_count, list_own_items
+from shelfhop.library.selectors import get_item_with_want_count, select_library_items
 from shelfhop.library.serializers import (
     ItemPhotoUploadSerializer,
     LibraryItemCreateSerializer,
@@ -35,7 +35,7 @@ class LibraryItemListView(LibraryView):
     def get(self, request: Request) -> Response:
         query = self.validate_query(LibraryItemListSerializer)
         self.page_size = query["page_size"]
-        items = list_own_items(owner=self.user, kind=LibraryItem.Kind(query["kind"]))
+        items = select_library_items(owner=self.user, kind=LibraryItem.Kind(query["kind"]))
         return self.build_page_response(LibraryItemSerializer, items)
 
     @extend_schema(

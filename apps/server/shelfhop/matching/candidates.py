@@ -96,7 +96,7 @@ def build_counterpart_filter(user: User, *, own_kind: str, city_id: int) -> Q:
 
 
 @compile_query
-def select_groups(
+def select_candidate_groups(
     *, user: User, own_kind: LibraryItem.Kind, book_ids: list[UUID], projection: Projection
 ) -> QuerySet[LibraryItem, Any]:
     is_counterpart = build_counterpart_filter(user, own_kind=own_kind, city_id=user.city_id)
@@ -114,7 +114,7 @@ def select_groups(
 def read_groups(
     user: User, *, own_kind: str, own_items_by_book: dict[UUID, OwnItem]
 ) -> list[CandidateGroup]:
-    rows = select_groups(
+    rows = select_candidate_groups(
         user=user,
         own_kind=LibraryItem.Kind(own_kind),
         book_ids=list(own_items_by_book),

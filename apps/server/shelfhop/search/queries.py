@@ -24,7 +24,7 @@ def filter_listings(
 
 
 @prepare_query
-def select_nearest(
+def select_nearest_positions(
     *,
     user: User,
     projection: Projection,
@@ -41,7 +41,7 @@ def select_nearest(
 
 
 @prepare_query
-def select_results(*, user: User, item_ids: list[UUID]) -> QuerySet[LibraryItem]:
+def select_listings(*, user: User, item_ids: list[UUID]) -> QuerySet[LibraryItem]:
     return LISTING_ROWS.filter(id__any=item_ids).annotate(
         is_wanted=build_is_wanted_expression(user=user)
     )

@@ -12,8 +12,8 @@ from shelfhop.search.criteria import DEFAULT_RADIUS_KM, SearchCriteria
 from shelfhop.search.queries import (
     filter_listings,
     select_cell_counts,
-    select_nearest,
-    select_results,
+    select_listings,
+    select_nearest_positions,
 )
 from shelfhop.search.text import TextFilter
 
@@ -96,25 +96,25 @@ def find_nearest(
     if text_filter.book_ids == []:
         return []
     area = criteria.area
-    is_filtered = any(criteria.item_filter)
+    is_filtered = any(criteria.item_filter) or bool(text_filter.word_patterns)
 
     def read_rows(step_area: SearchArea) -> list[tuple[int, UUID]]:
-        query = select_nearest(
+        query = select_nearest_positions(
             user=criteria.user,
             projection=area.projection,
             bounds=step_area.compute_bounds(has_latitude_list=step_area is not area),
             item_filter=criteria.item_filter,
             text_filter=text_filter,
         )
-        if is_filtered and text_filter.book_ids:
-            # Without the values, PostgreSQL overrates the filters and ignores the few books.
+        if is_filtered:
+            # The best index depends on how many listings pass the filters.
             query = query.disable_plan_reuse()
         rows_in_bounds = query.fetch_rows(after=after[1:] if after else None, limit=limit)
         return [row for row in rows_in_bounds if row[0] <= step_area.max_squared_distance]
 
     is_expanding = text_filter.book_ids is None and not criteria.item_filter.cells
     reached_km = math.sqrt(after.squared_distance) / DISTANCE_UNITS_PER_KM if after else 0
-    step_km = FIRST_FILTERED_STEP_KM if is_filtered or text_filter.word_patterns else FIRST_STEP_KM
+    step_km = FIRST_FILTERED_STEP_KM if is_filtered else FIRST_STEP_KM
     while is_expanding and reached_km + step_km <= area.radius_km * MAX_STEP_SHARE:
         rows = read_rows(SearchArea(area.projection, reached_km + step_km))
         if len(rows) == limit:
@@ -131,7 +131,7 @@ def estimate_next_step_km(step_km: float, *, filled_share: float) -> float:
 def load_listings(user: User, item_ids: list[UUID]) -> list[LibraryItem]:
     if not item_ids:
         return []
-    items = select_results(user=user, item_ids=item_ids).fetch_rows()
+    items = select_listings(user=user, item_ids=item_ids).fetch_rows()
     items_by_id = {item.id: item for item in items}
     return [items_by_id[item_id] for item_id in item_ids if item_id in items_by_id]
 

@@ -33,7 +33,7 @@ def count_reading_users(*, user: User, work_id: UUID) -> int:
 
 
 @prepare_query
-def list_reading_counts(*, user: User) -> QuerySet[PresenceCount]:
+def select_reading_counts(*, user: User) -> QuerySet[PresenceCount]:
     """List the city's books, most read first, with `reading_count` as `user` may see it."""
     excluded_presences = Presence.objects.filter(
         work=OuterRef("work"), city_id=user.city_id, user__any=user.own_and_blocked_ids
@@ -50,7 +50,7 @@ def list_reading_counts(*, user: User) -> QuerySet[PresenceCount]:
 
 
 @compile_query
-def list_presences(*, user: User, work_id: UUID, live_user_ids: list[UUID]) -> QuerySet[Presence]:
+def select_presences(*, user: User, work_id: UUID, live_user_ids: list[UUID]) -> QuerySet[Presence]:
     """List live users first, then those who started reading last.
 
     The users are not joined: that would load all of a popular book's before the sort picks a page.
@@ -64,7 +64,7 @@ def list_presences(*, user: User, work_id: UUID, live_user_ids: list[UUID]) -> Q
 
 
 @prepare_query
-def list_thread_posts(*, user: User, work_id: UUID) -> QuerySet[ThreadPost]:
+def select_thread_posts(*, user: User, work_id: UUID) -> QuerySet[ThreadPost]:
     return (
         ThreadPost.objects.visible_to(user)
         .filter(work_id=work_id)

@@ -12,9 +12,9 @@ from shelfhop.threads.live_store import get_live_until_by_user_id
 from shelfhop.threads.selectors import (
     get_thread,
     get_thread_key,
-    list_presences,
-    list_reading_counts,
-    list_thread_posts,
+    select_presences,
+    select_reading_counts,
+    select_thread_posts,
 )
 from shelfhop.threads.serializers import (
     PresenceSerializer,
@@ -28,7 +28,7 @@ from shelfhop.threads.services.posts import create_thread_post, delete_thread_po
 class ReadingNowView(ApiView):
     @extend_schema(operation_id="list_reading_now", responses=ThreadSerializer(many=True))
     def get(self, request: Request) -> Response:
-        page = self.read_page(list_reading_counts(user=self.user))
+        page = self.read_page(select_reading_counts(user=self.user))
         # The index orders by the count before the viewer's exclusions.
         sorted_page = sorted(page, key=attrgetter("reading_count"), reverse=True)
         return self.build_list_response(ThreadSerializer, sorted_page)
@@ -46,7 +46,7 @@ class PresenceListView(ApiView):
         thread_key = get_thread_key(user=self.user, book_id=book_id)
         live_until_by_user_id = get_live_until_by_user_id(thread_key)
         page: list[Any] = self.read_page(
-            list_presences(
+            select_presences(
                 user=self.user,
                 work_id=thread_key.work_id,
                 live_user_ids=list(live_until_by_user_id),
@@ -63,7 +63,7 @@ class ThreadPostListView(ApiView):
     @extend_schema(operation_id="list_thread_posts", responses=ThreadPostSerializer(many=True))
     def get(self, request: Request, book_id: UUID) -> Response:
         thread_key = get_thread_key(user=self.user, book_id=book_id)
-        posts = list_thread_posts(user=self.user, work_id=thread_key.work_id)
+        posts = select_thread_posts(user=self.user, work_id=thread_key.work_id)
         return self.build_page_response(ThreadPostSerializer, posts)
 
     @extend_schema(

@@ -1,7 +1,7 @@
 from unittest.mock import Mock
 
 import pytest
-from django.db import connection
+from django.db import connection, transaction
 
 from shelfhop.accounts.models import User
 from shelfhop.chat.models import Participant
@@ -156,3 +156,12 @@ def test_threads_share_a_statement(transactional_db, named_users):
     )
 
     assert results == [["Ana"], ["Ben"], ["Cai"]]
+
+
+def test_cached_locking_query_requires_a_transaction(transactional_db):
+    select_locked_users = prepare_query(lambda: User.objects.select_for_update())
+    with transaction.atomic():
+        select_locked_users().fetch_rows()
+
+    with pytest.raises(transaction.TransactionManagementError):
+        select_locked_users().fetch_rows()

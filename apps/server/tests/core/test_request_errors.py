@@ -20,6 +20,14 @@ def test_oversized_json_body_is_refused(guest_client):
     assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
 
 
+def test_choice_that_cannot_be_encoded_is_a_field_error(api_client):
+    response = api_client.post(
+        "/reports", rb'{"reason": "\ud800"}', content_type="application/json"
+    )
+
+    assert (response.status_code, "reason" in response.json()["fields"]) == (400, True)
+
+
 def test_unknown_route_gets_a_json_error(guest_client):
     assert guest_client.get("/unknown").json()["code"] == "not_found"
 

@@ -11,7 +11,8 @@ from shelfhop.core.compiled.placeholders import build_placeholder, get_shape
 from shelfhop.core.compiled.statements import Statement
 from shelfhop.core.keysets import filter_after_position
 
-MAX_CACHED_SHAPE_COUNT = 2000
+# A search's template and statement hold up to 200 kB.
+MAX_CACHED_SHAPE_COUNT = 300
 POSITION_ARGUMENT = "keyset position"
 
 Arguments = ParamSpec("Arguments")

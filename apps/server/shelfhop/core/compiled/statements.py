@@ -5,6 +5,7 @@ from typing import Any, Self
 from django.db import DEFAULT_DB_ALIAS, connection
 from django.db.backends.utils import CursorWrapper
 from django.db.models import QuerySet
+from django.db.transaction import TransactionManagementError
 from psycopg import RawCursor
 from psycopg.sql import quote
 
@@ -38,6 +39,8 @@ class Statement:
         return f"${self.paths.index(parameter.path) + 1}"
 
     def fetch_rows(self, arguments: dict[str, Any], *, reuses_plan: bool) -> list[Any]:
+        if self.compiler.query.select_for_update and not connection.in_atomic_block:
+            raise TransactionManagementError("select_for_update requires a transaction.")
         values: list[Any] = [get_value(arguments, path) for path in self.paths]
         with open_cursor(RawCursor if reuses_plan else UnpreparedCursor) as cursor:
             cursor.execute(self.sql, values)

@@ -1,7 +1,5 @@
 from django.db import migrations, models
 
-LISTED = models.Q(is_shared=True, kind="offered", status="available")
-
 
 class Migration(migrations.Migration):
     dependencies = [("catalog", "0002_book_word_vector"), ("library", "0001_initial")]
@@ -22,23 +20,5 @@ class Migration(migrations.Migration):
                 AND LENGTH(book.search_text) <= 200
             """,
             reverse_sql=migrations.RunSQL.noop,
-        ),
-        migrations.AddIndex(
-            model_name="libraryitem",
-            index=models.Index(
-                fields=["cell_lat", "cell_lng", "language", "condition", "mode"],
-                include=["id", "owner", "book", "genres", "search_text"],
-                condition=LISTED,
-                name="item_listed_cell",
-            ),
-        ),
-        migrations.AddIndex(
-            model_name="libraryitem",
-            index=models.Index(
-                fields=["language", "cell_lat", "cell_lng", "condition", "mode"],
-                include=["id", "owner", "book", "genres", "search_text"],
-                condition=LISTED,
-                name="item_listed_language",
-            ),
         ),
     ]
