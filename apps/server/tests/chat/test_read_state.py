@@ -1,5 +1,6 @@
 import pytest
 
+from shelfhop.chat.services import mark_conversation_read
 from tests.accounts.factories import BlockFactory
 from tests.chat.factories import ConversationFactory, MessageFactory
 
@@ -63,6 +64,15 @@ def test_blocked_peer_gets_no_read_receipt(
 
     assert published_events.get_payloads(other_user, "message:read") == []
     assert get_conversation(other_client, conversation)["peer_last_read_sequence"] == 0
+
+
+def test_block_after_authentication_stops_the_read_receipt(user, other_user, conversation):
+    user.blocked_user_ids = []
+    BlockFactory(blocker=other_user, blocked=user)
+
+    mark_conversation_read(user=user, conversation_id=conversation.id, sequence=3)
+
+    assert conversation.participants.get(user=other_user).peer_last_read_sequence == 0
 
 
 def test_unrelated_conversation_is_not_found(api_client):

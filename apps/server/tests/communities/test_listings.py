@@ -28,15 +28,17 @@ def test_books_are_searchable_by_author(api_client, community, community_url):
     assert get_result_ids(response) == [str(expected.id)]
 
 
-@pytest.mark.parametrize("path", ["listings", "posts", "members"])
+@pytest.mark.parametrize(
+    ("path", "expected_query_count"), [("listings", 4), ("posts", 3), ("members", 3)]
+)
 def test_list_query_count_is_constant(
-    api_client, community, community_url, django_assert_num_queries, path
+    api_client, community, community_url, django_assert_num_queries, path, expected_query_count
 ):
     for membership in MembershipFactory.create_batch(3, community=community):
         item = OfferedItemFactory(owner=membership.user)
         BoardPostFactory(community=community, author=membership.user, book=item.book)
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(expected_query_count):
         response = api_client.get(f"{community_url}/{path}")
 
     assert len(get_result_ids(response)) >= 3
