@@ -1,5 +1,6 @@
 import pytest
 
+from shelfhop.catalog.word_sample import load_word_sample
 from tests.accounts.factories import UserFactory
 from tests.support.clients import ApiClient, create_client
 from tests.support.fixtures_redis import (  # noqa: F401
@@ -19,6 +20,11 @@ def enable_database(db):
 def media_root(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     return settings.MEDIA_ROOT
+
+
+@pytest.fixture(autouse=True)
+def clear_word_sample():
+    load_word_sample.cache_clear()
 
 
 @pytest.fixture

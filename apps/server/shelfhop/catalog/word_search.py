@@ -1,16 +1,16 @@
 """Finds Books by the words of their title and authors, in PostgreSQL's `tsquery` syntax."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from typing import NamedTuple
 
 from django.db.models import Q
 
 from shelfhop.catalog.models import BOOK_WORDS
+from shelfhop.catalog.word_sample import get_word_sample
 from shelfhop.core.lookups import TemplateLookup
 from shelfhop.core.text import CJK_CHARACTER
 
 MAX_INDEXED_TOKEN_COUNT = 3
-MIN_SELECTIVE_TOKEN_LENGTH = 4
 
 
 class IndexedMatch(TemplateLookup):
@@ -24,7 +24,7 @@ class UnindexedMatch(TemplateLookup):
 
 
 class WordQuery(NamedTuple):
-    """The index reads every book of a prefix such as "the", so it gets only the rarest tokens."""
+    """The index reads every book of a prefix such as "the", so it gets only a few rare tokens."""
 
     indexed_terms: str
     other_terms: str | None
@@ -37,39 +37,39 @@ class WordQuery(NamedTuple):
 
 
 def build_prefix_query(
-    tokens: Sequence[str], corrections_by_token: Mapping[str, list[str]] | None = None
+    tokens: Sequence[str],
+    corrections_by_token: Mapping[str, list[str]] | None = None,
 ) -> WordQuery:
     """Each token must start a word, unless the book has one of that token's corrections."""
     corrections = corrections_by_token or {}
-    return build_word_query(
-        {
-            token: " | ".join([quote_prefix(token), *map(quote_word, corrections.get(token, ()))])
-            for token in tokens
-        }
+    terms_by_token = {
+        token: " | ".join([quote_prefix(token), *map(quote_word, corrections.get(token, ()))])
+        for token in tokens
+    }
+    sample = get_word_sample()
+    rare_tokens = [
+        token
+        for token in tokens
+        if not any(map(sample.is_common, [token, *corrections.get(token, ())]))
+    ]
+    longest_tokens = sorted(rare_tokens or tokens, key=len, reverse=True)[:MAX_INDEXED_TOKEN_COUNT]
+    # The index can skip through the books of a whole word, so each of these narrows it cheaply.
+    indexed_tokens = [
+        token for token in tokens if token in longest_tokens or CJK_CHARACTER.match(token)
+    ]
+    return WordQuery(
+        join_terms(terms_by_token[token] for token in indexed_tokens),
+        join_terms(terms_by_token[token] for token in tokens if token not in indexed_tokens)
+        or None,
     )
 
 
 def build_whole_word_query(tokens: Sequence[str]) -> WordQuery:
-    return build_word_query({token: quote_word(token) for token in tokens})
+    return WordQuery(join_terms(map(quote_word, tokens)), None)
 
 
-def build_word_query(terms_by_token: dict[str, str]) -> WordQuery:
-    candidates = list(filter(is_selective_token, terms_by_token)) or list(terms_by_token)
-    longest_tokens = sorted(candidates, key=len, reverse=True)[:MAX_INDEXED_TOKEN_COUNT]
-    # The index can skip through the books of a whole word, so each of these narrows it cheaply.
-    indexed_tokens = [
-        token for token in terms_by_token if token in longest_tokens or CJK_CHARACTER.match(token)
-    ]
-    other_tokens = [token for token in terms_by_token if token not in indexed_tokens]
-
-    def join_terms(tokens: list[str]) -> str:
-        return " & ".join(f"({terms_by_token[token]})" for token in tokens)
-
-    return WordQuery(join_terms(indexed_tokens), join_terms(other_tokens) or None)
-
-
-def is_selective_token(token: str) -> bool:
-    return len(token) >= MIN_SELECTIVE_TOKEN_LENGTH or bool(CJK_CHARACTER.match(token))
+def join_terms(terms: Iterable[str]) -> str:
+    return " & ".join(f"({term})" for term in terms)
 
 
 def quote_prefix(token: str) -> str:

@@ -96,9 +96,9 @@ class LibraryItem(UUIDModel):
                 condition=LISTED,
                 name="item_listed_cell",
             ),
-            # A rare language is too sparse in the index above.
+            # The listings that pass these filters are too sparse in the index above.
             models.Index(
-                fields=["language", "cell_lat", "cell_lng", "condition", "mode"],
+                fields=["language", "condition", "mode", "cell_lat", "cell_lng"],
                 include=["id", "owner", "book", "genres", "search_text"],
                 condition=LISTED,
                 name="item_listed_language",

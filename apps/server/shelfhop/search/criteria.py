@@ -9,6 +9,7 @@ from django.db.models import Q
 from shelfhop.accounts.models import User
 from shelfhop.cities.geometry import Cell, build_projection, round_to_cell
 from shelfhop.cities.registry import get_city
+from shelfhop.library.models import LibraryItem
 from shelfhop.search.area import SearchArea
 from shelfhop.search.text import SearchText
 
@@ -34,6 +35,12 @@ class ItemFilter(NamedTuple):
             "condition__in": self.conditions,
             "mode__in": self.modes,
         }
+        if self.languages:
+            # `item_listed_language` reaches its cells only through a value of both columns.
+            values_by_lookup["condition__in"] = self.conditions or tuple(
+                LibraryItem.Condition.values
+            )
+            values_by_lookup["mode__in"] = self.modes or tuple(LibraryItem.Mode.values)
         value_filter = Q(
             **{lookup: values for lookup, values in values_by_lookup.items() if values}
         )

@@ -76,15 +76,16 @@ def find_positions(
         )
         positions.extend(SearchPosition(filter_index, *row) for row in rows)
 
+    literal_filters = criteria.text.find_ordered_filters()
     first_index = after.filter_index if after else 0
     if first_index != CORRECTED_FILTER_INDEX:
-        for index, text_filter in enumerate(criteria.text.find_ordered_filters()):
+        for index, text_filter in enumerate(literal_filters):
             if index >= first_index and len(positions) < limit:
                 extend_positions(index, text_filter)
         if positions or after:
             return positions
 
-    if corrected_filter := criteria.text.find_corrected_filter():
+    if corrected_filter := criteria.text.find_corrected_filter(literal_filters):
         extend_positions(CORRECTED_FILTER_INDEX, corrected_filter)
     return positions
 
@@ -93,7 +94,7 @@ def find_nearest(
     criteria: SearchCriteria, text_filter: TextFilter, *, after: SearchPosition | None, limit: int
 ) -> list[tuple[int, UUID]]:
     """Return `(squared_distance, id)` rows, from the smallest area that holds `limit` of them."""
-    if text_filter.book_ids == []:
+    if text_filter.matches_nothing:
         return []
     area = criteria.area
     is_filtered = any(criteria.item_filter) or bool(text_filter.word_patterns)
@@ -150,8 +151,9 @@ def count_listings_by_cell(criteria: SearchCriteria) -> list[MapCell]:
             if criteria.area.contains(lat, lng)
         ]
 
-    cells = count_by_cell(criteria.text.find_filter())
-    if not cells and (corrected_filter := criteria.text.find_corrected_filter()):
+    literal_filter = criteria.text.find_filter()
+    cells = count_by_cell(literal_filter)
+    if not cells and (corrected_filter := criteria.text.find_corrected_filter([literal_filter])):
         return count_by_cell(corrected_filter)
     return cells
 

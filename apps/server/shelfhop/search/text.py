@@ -9,11 +9,11 @@ from django.db.models.functions import Coalesce
 
 from shelfhop.catalog.isbn import parse_isbn
 from shelfhop.catalog.models import Book
+from shelfhop.catalog.word_sample import get_word_sample
 from shelfhop.catalog.word_search import (
     WordQuery,
     build_prefix_query,
     build_whole_word_query,
-    is_selective_token,
 )
 from shelfhop.core.compiled.queries import prepare_query
 from shelfhop.core.lookups import LikeAnyLookup
@@ -22,7 +22,6 @@ from shelfhop.search.spelling import find_corrections
 
 MAX_TOKEN_COUNT = 12
 MAX_SHORT_TITLE_LENGTH = 2
-MIN_LOOKUP_LENGTH = 3
 # Up to this many books, reading each one's listings is faster than checking each nearby listing.
 MAX_BOOK_COUNT = 1200
 
@@ -40,6 +39,10 @@ class TextFilter(NamedTuple):
     # For each token, the `LIKE` patterns of which an item's text needs one.
     word_patterns: tuple[list[str], ...] = ()
     excluded_book_ids: list[UUID] | None = None
+
+    @property
+    def matches_nothing(self) -> bool:
+        return self.book_ids == []
 
     def build_condition(self) -> Q:
         condition = Q(
@@ -84,9 +87,12 @@ class SearchText:
         book_ids = select_books_by_title(normalized_title=self.normalized_text).fetch_rows()
         return [TextFilter(book_ids), self.find_filter()._replace(excluded_book_ids=book_ids)]
 
-    def find_corrected_filter(self) -> TextFilter | None:
+    def find_corrected_filter(self, literal_filters: list[TextFilter]) -> TextFilter | None:
         """Return a filter that allows one typo in each word, or None if there can be no typo."""
-        if self.isbn13 or not self.tokens or self.is_spelled_as_in_catalog():
+        if self.isbn13 or not self.tokens:
+            return None
+        has_books = not all(text_filter.matches_nothing for text_filter in literal_filters)
+        if has_books and self.is_spelled_as_in_catalog():
             return None
         if corrections_by_token := find_corrections(self.tokens):
             return find_word_filter(self.tokens, corrections_by_token=corrections_by_token)
@@ -101,8 +107,7 @@ def find_word_filter(
     tokens: list[str], *, corrections_by_token: dict[str, list[str]]
 ) -> TextFilter:
     """Name the matching books if they are few, and otherwise match the text of each item."""
-    # A shorter text starts the words of too many books to be worth the lookup.
-    if sum(map(len, tokens)) >= MIN_LOOKUP_LENGTH or any(map(is_selective_token, tokens)):
+    if not get_word_sample().is_common(*tokens):
         book_ids = find_book_ids(build_prefix_query(tokens, corrections_by_token))
         if len(book_ids) <= MAX_BOOK_COUNT:
             return TextFilter(book_ids)

@@ -1,6 +1,8 @@
 import pytest
 
+from shelfhop.catalog.word_sample import get_word_sample
 from tests.accounts.factories import MADRID_ID, MONTEVIDEO_ID, UserFactory
+from tests.catalog.factories import BookFactory
 from tests.library.factories import OfferedItemFactory
 from tests.search.factories import create_copies, create_listing
 from tests.search.requests import get_all_results, get_search_page, get_titles
@@ -93,7 +95,8 @@ def test_pages_keep_their_order_across_expanding_areas(api_client, user):
 
 @pytest.mark.parametrize("listing_count", [1, 25])
 def test_query_count_is_constant(api_client, django_assert_num_queries, listing_count):
-    OfferedItemFactory.create_batch(listing_count)
+    OfferedItemFactory.create_batch(listing_count, book=BookFactory())
+    get_word_sample()
 
     with django_assert_num_queries(4):
         get_search_page(api_client, text="austen")

@@ -1,5 +1,6 @@
 import pytest
 
+from shelfhop.catalog.word_sample import MIN_COMMON_COUNT
 from shelfhop.search.text import MAX_BOOK_COUNT
 from tests.catalog.factories import BookFactory
 from tests.search.factories import create_copies, create_listing
@@ -69,6 +70,14 @@ def test_tokens_beyond_the_indexed_ones_must_match(api_client):
     create_listing("Harry Potter and the Goblet of Fire")
 
     assert get_titles(api_client, text="harry potter goblet of ice") == []
+
+
+@pytest.mark.parametrize("text", ["the", "the hob", "teh hobbit"])
+def test_word_that_is_common_in_the_sample_is_matched(api_client, text):
+    BookFactory.create_batch(MIN_COMMON_COUNT, title="The End")
+    create_listing("The Hobbit")
+
+    assert get_titles(api_client, text=text) == ["The Hobbit"]
 
 
 def test_text_too_long_for_the_item_is_read_from_the_book(api_client):

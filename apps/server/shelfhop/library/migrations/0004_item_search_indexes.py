@@ -19,7 +19,7 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="libraryitem",
             index=models.Index(
-                fields=["language", "cell_lat", "cell_lng", "condition", "mode"],
+                fields=["language", "condition", "mode", "cell_lat", "cell_lng"],
                 include=["id", "owner", "book", "genres", "search_text"],
                 condition=LISTED,
                 name="item_listed_language",
