@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 
 import { EmptyState } from '@/components/EmptyState';
-import { ScreenLayout } from '@/components/ScreenLayout';
 
 /** The server answers alike for removed, paused and blocked, so the text names no cause. */
 export function UnavailableView({ title }: { title: string }) {
@@ -10,13 +9,11 @@ export function UnavailableView({ title }: { title: string }) {
   const openSearch = () => navigation.navigate('Tabs', { screen: 'Search' }, { pop: true });
 
   return (
-    <ScreenLayout variant="pushed" isScrollable>
-      <EmptyState
-        icon={SearchX}
-        title={title}
-        message="There are other books to find near you."
-        action={{ label: 'Browse books', onPress: openSearch }}
-      />
-    </ScreenLayout>
+    <EmptyState
+      icon={SearchX}
+      title={title}
+      message="There are other books to find near you."
+      action={{ label: 'Browse books', onPress: openSearch }}
+    />
   );
 }

@@ -18,7 +18,11 @@ export function ListingDetailScreen({ route }: RootScreenProps<'ListingDetail'>)
   const book = detail?.listing.book;
 
   if (isNotFoundError(detailQuery.error)) {
-    return <UnavailableView title="This listing isn't available" />;
+    return (
+      <ScreenLayout variant="pushed" isScrollable>
+        <UnavailableView title="This listing isn't available" />
+      </ScreenLayout>
+    );
   }
   return (
     <ScreenLayout

@@ -23,7 +23,11 @@ export function UserProfileScreen({ navigation, route }: RootScreenProps<'UserPr
   const profile = profileQuery.data;
 
   if (isNotFoundError(profileQuery.error)) {
-    return <UnavailableView title="This profile isn't available" />;
+    return (
+      <ScreenLayout variant="pushed" isScrollable>
+        <UnavailableView title="This profile isn't available" />
+      </ScreenLayout>
+    );
   }
   if (!profile) {
     return (
