@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 
-import { generateUuid } from '@/lib/uuid';
+import { getOrCreateUuid } from '@/lib/storedUuid';
 
 const STORAGE_KEY = 'installationId';
 
@@ -9,13 +9,5 @@ const mutex = new Mutex();
 
 /** A random id that lasts until the app is uninstalled. */
 export function getInstallationId(): Promise<string> {
-  return mutex.runExclusive(async () => {
-    const storedId = await AsyncStorage.getItem(STORAGE_KEY);
-    if (storedId !== null) {
-      return storedId;
-    }
-    const installationId = generateUuid();
-    await AsyncStorage.setItem(STORAGE_KEY, installationId);
-    return installationId;
-  });
+  return mutex.runExclusive(() => getOrCreateUuid(AsyncStorage, STORAGE_KEY));
 }
