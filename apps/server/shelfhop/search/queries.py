@@ -13,8 +13,6 @@ from shelfhop.search.area import Bounds
 from shelfhop.search.criteria import ItemFilter
 from shelfhop.search.text import TextFilter
 
-ORDERING = ("squared_distance", "id")
-
 
 def filter_listings(
     user: User, *filters: Bounds | ItemFilter | TextFilter
@@ -35,7 +33,7 @@ def select_nearest_positions(
     return (
         filter_listings(user, bounds, item_filter, text_filter)
         .annotate(squared_distance=build_squared_distance_expression(projection))
-        .order_by(*ORDERING)
+        .order_by("squared_distance", "id")
         .values_list("squared_distance", "id")
     )
 

@@ -48,7 +48,7 @@ def build_instance_reader(class_info: Any, compiler: SQLCompiler) -> RowReader:
     def read_instance(row: Sequence[Any]) -> Model | None:
         if row[key_index] is None:
             return None
-        # Restored as unpickling does. `Model.from_db` takes five times as long.
+        # Restored as unpickling does. `Model.from_db` runs `__init__` and its signals.
         instance: Model = object.__new__(model)
         state = ModelState()
         state.adding, state.db = False, DEFAULT_DB_ALIAS
