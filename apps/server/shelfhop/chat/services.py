@@ -4,14 +4,13 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import F, Value
-from django.db.models.functions import Coalesce
 
 from shelfhop.accounts.models import User, select_blocked_user_ids
 from shelfhop.chat.errors import ConversationClosedError
 from shelfhop.chat.events import MESSAGE_NEW, MESSAGE_READ
 from shelfhop.chat.models import Conversation, Message, Participant
 from shelfhop.chat.selectors import is_conversation_open, select_conversation, select_message
+from shelfhop.chat.updates import update_last_sequence, update_participants
 from shelfhop.core.errors import InvalidInputError, NotFoundError
 from shelfhop.core.rate_limits import enforce_rate_limit
 from shelfhop.core.socket_events import publish_event
@@ -127,18 +126,8 @@ def append_message(message: Message) -> None:
     """Store and publish `message`, whose conversation the caller has locked."""
     conversation = message.conversation
     conversation.last_sequence += 1
-    conversation.save(update_fields=["last_sequence"])
     message.sequence = conversation.last_sequence
     message.save(force_insert=True)
-
-    participants = Participant.objects.filter(conversation=conversation)
-    row_fields = {"last_message": message, "last_message_at": message.created_at}
-    unread_fields: dict[str, Any] = {"unread_count": F("unread_count") + 1}
-    if message.type in EMAILED_MESSAGE_TYPES:
-        unread_fields["unread_since"] = Coalesce("unread_since", Value(message.created_at))
-    if message.sender_id:
-        participants.filter(user_id=message.sender_id).update(**row_fields)
-        participants = participants.exclude(user_id=message.sender_id)
-    participants.update(**row_fields, **unread_fields)
-
+    update_last_sequence(message=message)
+    update_participants(message=message, is_emailed=message.type in EMAILED_MESSAGE_TYPES)
     publish_event(MESSAGE_NEW, user_ids=conversation.user_ids, payload=message)

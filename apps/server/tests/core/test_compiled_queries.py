@@ -1,12 +1,13 @@
 from unittest.mock import Mock
 
 import pytest
-from django.db import connection, transaction
+from django.db import DataError, connection, transaction
 
 from shelfhop.accounts.models import User
 from shelfhop.chat.models import Participant
 from shelfhop.chat.services import open_conversation
 from shelfhop.core.compiled.queries import compile_query, prepare_query
+from shelfhop.core.compiled.updates import Update, prepare_update
 from shelfhop.library.models import LibraryItem
 from tests.accounts.factories import UserFactory
 from tests.library.factories import OfferedItemFactory
@@ -148,6 +149,33 @@ def test_only_prepare_query_keeps_a_statement_on_the_server(decorator, expected_
     decorator(lambda: filter_users(name=decorator.__name__))().fetch_rows()
 
     assert len(set(list_prepared_statements()) - previous_names) == expected_count
+
+
+def test_union_binds_the_values_of_each_branch(named_users):
+    select_users = compile_query(
+        lambda *, first, second: filter_users(name=first).union(filter_users(name=second))
+    )
+
+    assert set(select_users(first="Ana", second="Cai").fetch_rows()) == set(named_users[::2])
+
+
+def test_each_update_binds_its_own_values(named_users):
+    rename_user = prepare_update(
+        lambda *, name, new_name: Update(filter_users(name=name), {"display_name": new_name})
+    )
+
+    rename_user(name="Ana", new_name="Dan")
+    rename_user(name="Ben", new_name="Eva")
+
+    assert select_names(names=None).fetch_rows() == ["Cai", "Dan", "Eva"]
+
+
+def test_statement_runs_again_after_an_error(named_users):
+    select_users = prepare_query(lambda *, user_id: User.objects.filter(id=user_id))
+    with pytest.raises(DataError), transaction.atomic():
+        select_users(user_id="not a UUID").fetch_rows()
+
+    assert select_users(user_id=named_users[0].id).fetch_rows() == named_users[:1]
 
 
 def test_threads_share_a_statement(transactional_db, named_users):

@@ -8,6 +8,7 @@ from django.db.models import Expression, Field, Model
 
 # An argument's name, then the indexes and attribute names that lead to one value within it.
 Path = tuple[str | int, ...]
+ArgumentShapes = tuple[tuple[str, object], ...]
 
 
 class Parameter(Expression):
@@ -46,6 +47,14 @@ def get_shape(argument: object) -> object:
     if isinstance(argument, tuple):
         return TupleShape(type(argument), tuple(map(get_shape, argument)))
     return InstancePlaceholder if isinstance(argument, Model) else Parameter
+
+
+def get_shapes(arguments: dict[str, Any]) -> ArgumentShapes:
+    return tuple((name, get_shape(value)) for name, value in arguments.items())
+
+
+def build_placeholders(shapes: ArgumentShapes) -> dict[str, Any]:
+    return {name: build_placeholder(shape, (name,)) for name, shape in shapes}
 
 
 def build_placeholder(shape: object, path: Path) -> Any:

@@ -7,8 +7,14 @@ from typing import Any, Generic, ParamSpec, Self, TypeVar
 
 from django.db.models import QuerySet
 
-from shelfhop.core.compiled.placeholders import build_placeholder, get_shape
-from shelfhop.core.compiled.statements import Statement
+from shelfhop.core.compiled.placeholders import (
+    ArgumentShapes,
+    build_placeholder,
+    build_placeholders,
+    get_shape,
+    get_shapes,
+)
+from shelfhop.core.compiled.statements import SelectStatement
 from shelfhop.core.keysets import filter_after_position
 
 # A search's template and statement hold up to 200 kB.
@@ -18,7 +24,6 @@ POSITION_ARGUMENT = "keyset position"
 Arguments = ParamSpec("Arguments")
 Row = TypeVar("Row")
 QuerySetBuilder = Callable[..., QuerySet[Any, Any]]
-ArgumentShapes = tuple[tuple[str, object], ...]
 
 
 @dataclass(frozen=True, slots=True)
@@ -68,8 +73,7 @@ def compile_query(
 
     @wraps(builder)
     def bind_arguments(**arguments: Any) -> CompiledQuery[Row]:
-        shapes = tuple((name, get_shape(value)) for name, value in arguments.items())
-        return CompiledQuery(builder, arguments, shapes, reuses_plan)
+        return CompiledQuery(builder, arguments, get_shapes(arguments), reuses_plan)
 
     return bind_arguments  # type: ignore[return-value]
 
@@ -85,12 +89,12 @@ def prepare_query(
 
 @lru_cache(MAX_CACHED_SHAPE_COUNT)
 def build_template(builder: QuerySetBuilder, shapes: ArgumentShapes) -> QuerySet[Any, Any]:
-    return builder(**{name: build_placeholder(shape, (name,)) for name, shape in shapes})
+    return builder(**build_placeholders(shapes))
 
 
 @lru_cache(MAX_CACHED_SHAPE_COUNT)
 def compile_statement(
     builder: QuerySetBuilder, shapes: ArgumentShapes, position_shape: object, limit: int | None
-) -> Statement:
+) -> SelectStatement:
     position = build_placeholder(position_shape, (POSITION_ARGUMENT,))
-    return Statement(filter_after_position(build_template(builder, shapes), position)[:limit])
+    return SelectStatement(filter_after_position(build_template(builder, shapes), position)[:limit])
