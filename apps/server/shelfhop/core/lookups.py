@@ -1,6 +1,8 @@
+import re
 from typing import Any
 
-from django.db.models import Field, ForeignObject, Lookup
+from django.contrib.postgres.fields import ArrayField
+from django.db.models import CharField, Field, ForeignObject, Lookup
 
 
 class TemplateLookup(Lookup[Any]):
@@ -12,7 +14,12 @@ class TemplateLookup(Lookup[Any]):
     def as_sql(self, compiler: Any, connection: Any) -> Any:
         lhs_sql, lhs_parameters = self.process_lhs(compiler, connection)
         rhs_sql, rhs_parameters = self.process_rhs(compiler, connection)
-        return self.template.format(lhs=lhs_sql, rhs=rhs_sql), (*lhs_parameters, *rhs_parameters)
+        parameters = tuple(
+            parameter
+            for side in re.findall(r"{(lhs|rhs)}", self.template)
+            for parameter in (lhs_parameters if side == "lhs" else rhs_parameters)
+        )
+        return self.template.format(lhs=lhs_sql, rhs=rhs_sql), parameters
 
 
 @Field.register_lookup
@@ -22,6 +29,29 @@ class AnyLookup(TemplateLookup):
 
     lookup_name = "any"
     template = "{lhs} = ANY({rhs})"
+
+
+@CharField.register_lookup
+class OptionalAnyLookup(TemplateLookup):
+    """As `__any`, and every row passes an empty list.
+
+    A plan for the values keeps only one branch. The second is an equality, which an index can
+    check on any of its columns.
+    """
+
+    lookup_name = "optional_any"
+    template = (
+        "CASE CARDINALITY({rhs}::text[]) WHEN 0 THEN TRUE WHEN 1 THEN {lhs} = ({rhs}::text[])[1] "
+        "ELSE {lhs} = ANY({rhs}::text[]) END"
+    )
+
+
+@ArrayField.register_lookup
+class OptionalOverlapLookup(TemplateLookup):
+    """As `__overlap` on an array of `CharField`, and every row passes an empty list."""
+
+    lookup_name = "optional_overlap"
+    template = "(CARDINALITY({rhs}::varchar[]) = 0 OR {lhs} && {rhs}::varchar[])"
 
 
 class LikeAnyLookup(TemplateLookup):

@@ -21,6 +21,19 @@ LISTING_ROWS = LibraryItem.objects.select_related("book", "owner").only(
 )
 
 
+def load_listings(item_ids: list[UUID]) -> list[LibraryItem]:
+    """Return the items with their books and owners, in the order of `item_ids`."""
+    if not item_ids:
+        return []
+    items_by_id = {item.id: item for item in select_listings(item_ids=item_ids).fetch_rows()}
+    return [items_by_id[item_id] for item_id in item_ids if item_id in items_by_id]
+
+
+@prepare_query
+def select_listings(*, item_ids: list[UUID]) -> QuerySet[LibraryItem]:
+    return LISTING_ROWS.filter(id__any=item_ids)
+
+
 def build_same_book_filter(items: Sequence[LibraryItem]) -> Q:
     """Return the condition for Books or items that share a Work or an ISBN with any of `items`."""
     work_ids = {item.work_id for item in items}

@@ -5,18 +5,21 @@ from dataclasses import dataclass, replace
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.contrib.postgres.aggregates import ArrayAgg, StringAgg
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Q, QuerySet, TextField
-from django.db.models.functions import Cast
+from django.db.models import OuterRef, Q, QuerySet
 
 from shelfhop.accounts.models import User
 from shelfhop.catalog.models import Book
-from shelfhop.cities.expressions import build_squared_distance_expression
 from shelfhop.cities.geometry import Projection, build_projection
 from shelfhop.core.compiled.queries import compile_query, prepare_query
 from shelfhop.library.models import LibraryItem, build_other_owner_filter
 from shelfhop.matching.models import MatchDismissal, MatchKind
+from shelfhop.matching.user_keys import (
+    UserKey,
+    aggregate_owner_keys,
+    filter_user_keys,
+    parse_user_keys,
+)
 
 COUNTERPART_KINDS: dict[str, str] = {
     LibraryItem.Kind.OFFERED: LibraryItem.Kind.WANTED,
@@ -26,9 +29,6 @@ MATCHABLE = Q(status=LibraryItem.Status.AVAILABLE, is_shared=True)
 
 SAME_BOOKS = Book.objects.filter(Q(work=OuterRef("work")) | Q(isbn13=OuterRef("isbn13")))
 WORK_DISMISSALS = MatchDismissal.objects.filter(user=OuterRef("owner"), work=OuterRef("work"))
-
-# A popular book has thousands of owners, and a str loads and hashes much faster than a UUID.
-UserKey = str
 
 
 class OwnItem(NamedTuple):
@@ -44,8 +44,7 @@ class CandidateGroup:
     kind: MatchKind
     book_id: UUID
     own_item: OwnItem
-    # Squared, from the viewer.
-    distances_by_user: dict[UserKey, int]
+    user_keys: set[UserKey]
     is_dismissed: bool = False
 
     @property
@@ -54,10 +53,25 @@ class CandidateGroup:
 
 
 def find_candidate_groups(user: User) -> list[CandidateGroup]:
+    own_items_by_kind = map_books_to_own_items(user)
+    if not own_items_by_kind:
+        return []
+    rows = select_candidate_groups(
+        user=user,
+        books_by_own_kind=tuple(
+            (LibraryItem.Kind(own_kind), list(own_items_by_book))
+            for own_kind, own_items_by_book in own_items_by_kind.items()
+        ),
+        projection=build_projection(user.cell),
+    ).fetch_rows()
     groups = [
-        group
-        for own_kind, own_items_by_book in map_books_to_own_items(user).items()
-        for group in read_groups(user, own_kind=own_kind, own_items_by_book=own_items_by_book)
+        CandidateGroup(
+            kind=get_one_way_kind(counterpart_kind=kind, mode=mode),
+            book_id=book_id,
+            own_item=own_items_by_kind[COUNTERPART_KINDS[kind]][book_id],
+            user_keys=parse_user_keys(concatenated_keys),
+        )
+        for kind, book_id, mode, concatenated_keys in rows
     ]
     return split_dismissed_groups(groups)
 
@@ -97,42 +111,27 @@ def build_counterpart_filter(user: User, *, own_kind: str, city_id: int) -> Q:
 
 @compile_query
 def select_candidate_groups(
-    *, user: User, own_kind: LibraryItem.Kind, book_ids: list[UUID], projection: Projection
+    *,
+    user: User,
+    books_by_own_kind: tuple[tuple[LibraryItem.Kind, list[UUID]], ...],
+    projection: Projection,
 ) -> QuerySet[LibraryItem, Any]:
-    is_counterpart = build_counterpart_filter(user, own_kind=own_kind, city_id=user.city_id)
-    return (
-        LibraryItem.objects.filter(MATCHABLE, is_counterpart, book__any=book_ids)
-        .values_list("book_id", "mode")
-        .annotate(
-            # One string is much faster than an array for PostgreSQL to write and Python to read.
-            user_keys=StringAgg(Cast("owner_id", TextField()), " "),
-            distances=ArrayAgg(build_squared_distance_expression(projection)),
+    """One statement reads both directions, so a user who moves has one key in all groups."""
+    first_groups, *other_groups = (
+        LibraryItem.objects.filter(
+            MATCHABLE,
+            build_counterpart_filter(user, own_kind=own_kind, city_id=user.city_id),
+            book__any=book_ids,
         )
+        .values_list("kind", "book_id", "mode")
+        .annotate(user_keys=aggregate_owner_keys(projection))
+        for own_kind, book_ids in books_by_own_kind
     )
+    return first_groups.union(*other_groups, all=True)
 
 
-def read_groups(
-    user: User, *, own_kind: str, own_items_by_book: dict[UUID, OwnItem]
-) -> list[CandidateGroup]:
-    rows = select_candidate_groups(
-        user=user,
-        own_kind=LibraryItem.Kind(own_kind),
-        book_ids=list(own_items_by_book),
-        projection=build_projection(user.cell),
-    ).fetch_rows()
-    return [
-        CandidateGroup(
-            kind=get_one_way_kind(own_kind=own_kind, mode=mode),
-            book_id=book_id,
-            own_item=own_items_by_book[book_id],
-            distances_by_user=dict(zip(user_keys.split(), distances, strict=True)),
-        )
-        for book_id, mode, user_keys, distances in rows
-    ]
-
-
-def get_one_way_kind(*, own_kind: str, mode: str | None) -> MatchKind:
-    if own_kind == LibraryItem.Kind.OFFERED:
+def get_one_way_kind(*, counterpart_kind: str, mode: str | None) -> MatchKind:
+    if counterpart_kind == LibraryItem.Kind.WANTED:
         return MatchKind.WANTS_MY_BOOK
     return MatchKind.EXCHANGE_OFFER if mode == LibraryItem.Mode.EXCHANGE else MatchKind.GIFT
 
@@ -141,12 +140,8 @@ def split_dismissed_groups(groups: list[CandidateGroup]) -> list[CandidateGroup]
     """Move the users who were dismissed for a group's Work into a group of their own."""
     dismissed_groups = []
     for group in groups:
-        dismissed_keys = group.distances_by_user.keys() & map(
-            str, group.own_item.dismissed_user_ids
-        )
-        if dismissed_keys:
-            distances_by_user = {key: group.distances_by_user.pop(key) for key in dismissed_keys}
-            dismissed_groups.append(
-                replace(group, distances_by_user=distances_by_user, is_dismissed=True)
-            )
+        dismissed_ids = group.own_item.dismissed_user_ids
+        if dismissed_ids and (keys := filter_user_keys(group.user_keys, user_ids=dismissed_ids)):
+            group.user_keys.difference_update(keys)
+            dismissed_groups.append(replace(group, user_keys=keys, is_dismissed=True))
     return groups + dismissed_groups

@@ -6,15 +6,16 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from shelfhop.matching.candidates import CandidateGroup, UserKey
+from shelfhop.matching.candidates import CandidateGroup
 from shelfhop.matching.models import MatchKind
+from shelfhop.matching.user_keys import UserKey, parse_user_id
 
 # A Work's further matches are deferred until every other Work has had this many.
 MAX_MATCHES_PER_WORK = 3
 KIND_INDEXES = {kind: index for index, kind in enumerate(MatchKind)}
 
-# Kind index, squared distance, user.
-SortKey = tuple[int, int, UserKey]
+# The index of the match's kind, and the user.
+SortKey = tuple[int, UserKey]
 
 
 @dataclass(frozen=True, slots=True)
@@ -32,70 +33,70 @@ class RankedMatch:
         return (self.offer_groups or self.want_groups)[0].kind
 
 
+@dataclass(frozen=True, slots=True)
+class Ranking:
+    matches: list[RankedMatch]
+    total_count: int
+
+
 def collect_user_keys(groups: Iterable[CandidateGroup]) -> set[UserKey]:
-    return set().union(*(group.distances_by_user for group in groups))
+    return set().union(*(group.user_keys for group in groups))
 
 
 def find_mutual_user_keys(groups: list[CandidateGroup]) -> set[UserKey]:
-    offering_keys = collect_user_keys(group for group in groups if group.is_offer)
-    return offering_keys & collect_user_keys(group for group in groups if not group.is_offer)
-
-
-def find_undismissed_user_keys(groups: list[CandidateGroup]) -> set[UserKey]:
-    return collect_user_keys(group for group in groups if not group.is_dismissed)
+    wanting_keys = collect_user_keys(group for group in groups if not group.is_offer)
+    return set().union(*(wanting_keys & group.user_keys for group in groups if group.is_offer))
 
 
 def get_display_priority(group: CandidateGroup) -> tuple[bool, bool, int, int, UUID]:
     """A card shows a book that is new to the viewer, then a gift, then the rarest one."""
     kind_index = KIND_INDEXES[group.kind]
-    user_count = len(group.distances_by_user)
+    user_count = len(group.user_keys)
     return (not group.is_offer, group.is_dismissed, kind_index, user_count, group.book_id)
 
 
-def rank_matches(groups: list[CandidateGroup], *, start: int, stop: int) -> list[RankedMatch]:
+def rank_matches(groups: list[CandidateGroup], *, start: int, stop: int) -> Ranking:
     """Return the matches from index `start` up to `stop`."""
     groups = sorted(groups, key=get_display_priority)
+    user_keys = collect_user_keys(group for group in groups if not group.is_dismissed)
     capped_sort_keys = [
         (index // MAX_MATCHES_PER_WORK, *sort_key)
-        for sort_keys in build_sort_keys_by_work(groups, limit=stop).values()
-        for index, sort_key in enumerate(heapq.nsmallest(stop, sort_keys))
+        for sort_keys in build_sort_keys_by_work(groups, user_keys, limit=stop).values()
+        for index, sort_key in enumerate(sorted(sort_keys)[:stop])
     ]
-    page_sort_keys = heapq.nsmallest(stop, capped_sort_keys)[start:]
-    return [build_ranked_match(user_key, groups) for *_, user_key in page_sort_keys]
+    page_sort_keys = sorted(capped_sort_keys)[start:stop]
+    matches = [build_ranked_match(user_key, groups) for *_, user_key in page_sort_keys]
+    return Ranking(matches, total_count=len(user_keys))
 
 
 def build_sort_keys_by_work(
-    groups: list[CandidateGroup], *, limit: int
+    groups: list[CandidateGroup], user_keys: set[UserKey], *, limit: int
 ) -> dict[UUID, list[SortKey]]:
-    """Assign each user to the Work of the first of `groups` that holds them.
+    """Assign each of `user_keys` to the Work of the first of `groups` that holds it.
 
     Only the nearest `limit` users of each group and kind can reach the page.
     """
     mutual_keys = find_mutual_user_keys(groups)
-    unassigned_keys = find_undismissed_user_keys(groups)
+    unassigned_keys = user_keys.copy()
 
     sort_keys_by_work: dict[UUID, list[SortKey]] = defaultdict(list)
     for group in groups:
-        group_keys = unassigned_keys.intersection(group.distances_by_user)
+        group_keys = unassigned_keys & group.user_keys
         unassigned_keys -= group_keys
-        for kind, user_keys in [
+        for kind, kind_keys in [
             (MatchKind.MUTUAL, group_keys & mutual_keys),
             (group.kind, group_keys - mutual_keys),
         ]:
-            distances = map(group.distances_by_user.__getitem__, user_keys)
             sort_keys_by_work[group.own_item.work_id] += [
-                (KIND_INDEXES[kind], distance, user_key)
-                for distance, user_key in heapq.nsmallest(
-                    limit, zip(distances, user_keys, strict=True)
-                )
+                (KIND_INDEXES[kind], user_key) for user_key in heapq.nsmallest(limit, kind_keys)
             ]
     return sort_keys_by_work
 
 
 def build_ranked_match(user_key: UserKey, groups: list[CandidateGroup]) -> RankedMatch:
-    user_groups = [group for group in groups if user_key in group.distances_by_user]
+    user_groups = [group for group in groups if user_key in group.user_keys]
     return RankedMatch(
-        user_id=UUID(user_key),
+        user_id=parse_user_id(user_key),
         offer_groups=[group for group in user_groups if group.is_offer],
         want_groups=[group for group in user_groups if not group.is_offer],
     )

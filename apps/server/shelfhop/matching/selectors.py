@@ -2,7 +2,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import Q, QuerySet
 
 from shelfhop.accounts.models import User
 from shelfhop.accounts.selectors import get_user_summaries
@@ -18,13 +18,7 @@ from shelfhop.matching.candidates import (
     find_candidate_groups,
 )
 from shelfhop.matching.models import MatchKind
-from shelfhop.matching.ranking import RankedMatch, find_undismissed_user_keys, rank_matches
-
-SAME_BOOK_WANTS = LibraryItem.objects.filter(
-    Q(work=OuterRef("work")) | Q(isbn13=OuterRef("isbn13")),
-    kind=LibraryItem.Kind.WANTED,
-    status=LibraryItem.Status.AVAILABLE,
-)
+from shelfhop.matching.ranking import RankedMatch, rank_matches
 
 
 @dataclass(frozen=True, slots=True)
@@ -48,12 +42,8 @@ class MatchPage:
 
 
 def list_matches(*, user: User, start: int, stop: int) -> MatchPage:
-    groups = find_candidate_groups(user)
-    ranked_matches = rank_matches(groups, start=start, stop=stop)
-    return MatchPage(
-        matches=load_matches(ranked_matches) if ranked_matches else [],
-        total_count=len(find_undismissed_user_keys(groups)),
-    )
+    ranking = rank_matches(find_candidate_groups(user), start=start, stop=stop)
+    return MatchPage(load_matches(ranking.matches) if ranking.matches else [], ranking.total_count)
 
 
 def load_matches(ranked_matches: list[RankedMatch]) -> list[Match]:
@@ -110,15 +100,21 @@ def count_works(groups: list[CandidateGroup]) -> int:
     return len({group.own_item.work_id for group in groups})
 
 
-def build_is_wanted_expression(*, user: User) -> Exists:
-    """Return an annotation for `LibraryItem` rows: whether `user` wants the row's book."""
-    return Exists(SAME_BOOK_WANTS.filter(owner=user.id))
+def build_is_wanted_filter(*, user: User) -> Q:
+    """Select the Books or items that share a Work or an ISBN with a want of `user`."""
+    wants = LibraryItem.objects.filter(
+        owner=user.id, kind=LibraryItem.Kind.WANTED, status=LibraryItem.Status.AVAILABLE
+    )
+    # Without nulls on either side, the condition is never null.
+    wanted_isbn13s = wants.filter(isbn13__isnull=False).values("isbn13")
+    has_wanted_isbn = Q(isbn13__isnull=False, isbn13__in=wanted_isbn13s)
+    return Q(work__in=wants.values("work")) | has_wanted_isbn
 
 
 def list_offers_wanted_by(*, owner: User, user: User) -> QuerySet[LibraryItem]:
     """Return the available offers of `owner` that `user` wants."""
     return LibraryItem.objects.filter(
-        MATCHABLE, build_is_wanted_expression(user=user), owner=owner, kind=LibraryItem.Kind.OFFERED
+        MATCHABLE, build_is_wanted_filter(user=user), owner=owner, kind=LibraryItem.Kind.OFFERED
     )
 
 

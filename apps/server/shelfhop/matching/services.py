@@ -12,6 +12,7 @@ from shelfhop.matching.events import publish_match_update
 from shelfhop.matching.models import MatchDismissal, NotifiedMatch
 from shelfhop.matching.ranking import find_mutual_user_keys
 from shelfhop.matching.selectors import find_affected_user_ids
+from shelfhop.matching.user_keys import filter_user_keys, parse_user_id
 from shelfhop.notifications.models import NotificationCategory, NotificationSubjectType
 from shelfhop.notifications.services import send_notification
 
@@ -21,7 +22,7 @@ def dismiss_match(*, user: User, other_user_id: UUID) -> None:
     work_ids = {
         group.own_item.work_id
         for group in find_candidate_groups(user)
-        if str(other_user_id) in group.distances_by_user
+        if filter_user_keys(group.user_keys, user_ids=[other_user_id])
     }
     if not work_ids:
         raise NotFoundError(f"There is no match with user_id {other_user_id}.")
@@ -59,7 +60,7 @@ def publish_library_change(*, owner: User, city_id: int) -> bool:
 @transaction.atomic
 def notify_mutual_matches(*, user: User) -> None:
     """Notify each user who has a mutual match with `user`, once for the pair."""
-    other_ids = [UUID(key) for key in sorted(find_mutual_user_keys(find_candidate_groups(user)))]
+    other_ids = sorted(map(parse_user_id, find_mutual_user_keys(find_candidate_groups(user))))
     pairs_by_other_id = {
         other_id: NotifiedMatch(
             first_user_id=min(user.id, other_id), second_user_id=max(user.id, other_id)

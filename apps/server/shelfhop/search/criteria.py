@@ -18,34 +18,34 @@ DEFAULT_RADIUS_KM = 10
 MAX_RADIUS_KM = 50
 
 
-class ItemFilter(NamedTuple):
-    """A listing needs one of the values of each tuple that has any."""
+class ValueFilter(NamedTuple):
+    """A listing needs one of the values of each list that has any.
 
-    genres: tuple[str, ...]
-    languages: tuple[str, ...]
-    conditions: tuple[str, ...]
-    modes: tuple[str, ...]
+    All combinations share one statement, which must be planned for its values.
+    """
+
+    genres: list[str]
+    languages: list[str]
+    conditions: list[str]
+    modes: list[str]
+
+    def build_condition(self) -> Q:
+        return Q(
+            genres__optional_overlap=self.genres,
+            language__optional_any=self.languages,
+            condition__optional_any=self.conditions,
+            mode__optional_any=self.modes,
+        )
+
+
+class ItemFilter(NamedTuple):
+    values: ValueFilter | None
     cells: tuple[Cell, ...]
 
     def build_condition(self) -> Q:
-        # With one value, `__in` is an equality, which the index itself checks.
-        values_by_lookup = {
-            "genres__overlap": self.genres,
-            "language__in": self.languages,
-            "condition__in": self.conditions,
-            "mode__in": self.modes,
-        }
-        if self.languages:
-            # `item_listed_language` reaches its cells only through a value of both columns.
-            values_by_lookup["condition__in"] = self.conditions or tuple(
-                LibraryItem.Condition.values
-            )
-            values_by_lookup["mode__in"] = self.modes or tuple(LibraryItem.Mode.values)
-        value_filter = Q(
-            **{lookup: values for lookup, values in values_by_lookup.items() if values}
-        )
         cell_filters = (Q(cell_lat=lat, cell_lng=lng) for lat, lng in self.cells)
-        return value_filter & reduce(or_, cell_filters, Q())
+        is_in_cells = reduce(or_, cell_filters, Q())
+        return is_in_cells if self.values is None else self.values.build_condition() & is_in_cells
 
 
 @dataclass(frozen=True, slots=True)
@@ -69,17 +69,16 @@ def build_search_criteria(
     cell: Sequence[Cell] = (),
 ) -> SearchCriteria:
     """The arguments other than `user` are the query parameters."""
+    if language:
+        # `item_listed_language` reaches its cells only through a value of both columns.
+        condition = condition or LibraryItem.Condition.values
+        mode = mode or LibraryItem.Mode.values
+    values = ValueFilter(list(genre), list(language), list(condition), list(mode))
     return SearchCriteria(
         user=user,
         text=SearchText.parse(text),
         area=SearchArea(build_projection(get_search_center(user=user, city_id=city)), radius_km),
-        item_filter=ItemFilter(
-            genres=tuple(genre),
-            languages=tuple(language),
-            conditions=tuple(condition),
-            modes=tuple(mode),
-            cells=tuple(cell),
-        ),
+        item_filter=ItemFilter(values if any(values) else None, tuple(cell)),
     )
 
 

@@ -1,4 +1,4 @@
-from uuid import UUID
+from typing import Any
 
 from django.db.models import Count, QuerySet
 
@@ -7,10 +7,10 @@ from shelfhop.cities.expressions import build_squared_distance_expression
 from shelfhop.cities.geometry import Projection
 from shelfhop.core.compiled.queries import compile_query, prepare_query
 from shelfhop.library.models import LibraryItem, build_other_owner_filter
-from shelfhop.library.selectors import LISTED_ITEMS, LISTING_ROWS
-from shelfhop.matching.selectors import build_is_wanted_expression
+from shelfhop.library.selectors import LISTED_ITEMS
 from shelfhop.search.area import Bounds
 from shelfhop.search.criteria import ItemFilter
+from shelfhop.search.listings import RankedRow
 from shelfhop.search.text import TextFilter
 
 
@@ -22,26 +22,19 @@ def filter_listings(
 
 
 @prepare_query
-def select_nearest_positions(
+def select_nearest_rows(
     *,
     user: User,
     projection: Projection,
     bounds: Bounds,
     item_filter: ItemFilter,
     text_filter: TextFilter,
-) -> QuerySet[LibraryItem, tuple[int, UUID]]:
+) -> QuerySet[LibraryItem, Any]:
     return (
         filter_listings(user, bounds, item_filter, text_filter)
         .annotate(squared_distance=build_squared_distance_expression(projection))
         .order_by("squared_distance", "id")
-        .values_list("squared_distance", "id")
-    )
-
-
-@prepare_query
-def select_listings(*, user: User, item_ids: list[UUID]) -> QuerySet[LibraryItem]:
-    return LISTING_ROWS.filter(id__any=item_ids).annotate(
-        is_wanted=build_is_wanted_expression(user=user)
+        .values_list(*RankedRow._fields)
     )
 
 
@@ -49,5 +42,13 @@ def select_listings(*, user: User, item_ids: list[UUID]) -> QuerySet[LibraryItem
 def select_cell_counts(
     *, user: User, bounds: Bounds, item_filter: ItemFilter, text_filter: TextFilter
 ) -> QuerySet[LibraryItem, tuple[int, int, int]]:
-    listings = filter_listings(user, bounds, item_filter, text_filter)
-    return listings.values_list("cell_lat", "cell_lng").annotate(listing_count=Count("*"))
+    """A cell's rows add up to its count: one of all listings, and a negative one of hidden owners.
+
+    That is cheaper than checking the owner of every listing.
+    """
+    conditions = (part.build_condition() for part in (bounds, item_filter, text_filter))
+    cells = LISTED_ITEMS.filter(*conditions).values_list("cell_lat", "cell_lng")
+    hidden_cells = cells.exclude(build_other_owner_filter(user))
+    return cells.annotate(listing_count=Count("*")).union(
+        hidden_cells.annotate(listing_count=-Count("*")), all=True
+    )

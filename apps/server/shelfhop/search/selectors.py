@@ -1,4 +1,5 @@
 import math
+from collections import defaultdict
 from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
@@ -6,15 +7,10 @@ from uuid import UUID
 from shelfhop.accounts.models import User
 from shelfhop.cities.expressions import build_squared_distance_expression
 from shelfhop.cities.geometry import DISTANCE_UNITS_PER_KM, build_projection, convert_to_degrees
-from shelfhop.library.models import LibraryItem
 from shelfhop.search.area import SearchArea
 from shelfhop.search.criteria import DEFAULT_RADIUS_KM, SearchCriteria
-from shelfhop.search.queries import (
-    filter_listings,
-    select_cell_counts,
-    select_listings,
-    select_nearest_positions,
-)
+from shelfhop.search.listings import Listing, RankedRow, load_listings
+from shelfhop.search.queries import filter_listings, select_cell_counts, select_nearest_rows
 from shelfhop.search.text import TextFilter
 
 # Covers only the cell at the centre, which fills a page in a dense city.
@@ -36,9 +32,18 @@ class SearchPosition(NamedTuple):
     item_id: UUID
 
 
+class SearchResult(NamedTuple):
+    filter_index: int
+    row: RankedRow
+
+    @property
+    def position(self) -> SearchPosition:
+        return SearchPosition(self.filter_index, self.row.squared_distance, self.row.id)
+
+
 @dataclass(frozen=True, slots=True)
 class SearchPage:
-    listings: list[LibraryItem]
+    listings: list[Listing]
     next_position: SearchPosition | None
     is_corrected: bool
 
@@ -52,55 +57,55 @@ class MapCell(NamedTuple):
 def search_listings(
     *, criteria: SearchCriteria, after: SearchPosition | None, page_size: int
 ) -> SearchPage:
-    positions = find_positions(criteria, after=after, limit=page_size + 1)
-    page_positions = positions[:page_size]
+    results = find_results(criteria, after=after, limit=page_size + 1)
+    page_results = results[:page_size]
     return SearchPage(
-        listings=load_listings(criteria.user, [position.item_id for position in page_positions]),
-        next_position=page_positions[-1] if len(positions) > page_size else None,
-        is_corrected=any(position.filter_index == CORRECTED_FILTER_INDEX for position in positions),
+        listings=load_listings(criteria.user, [result.row for result in page_results]),
+        next_position=page_results[-1].position if len(results) > page_size else None,
+        is_corrected=any(result.filter_index == CORRECTED_FILTER_INDEX for result in results),
     )
 
 
-def find_positions(
+def find_results(
     criteria: SearchCriteria, *, after: SearchPosition | None, limit: int
-) -> list[SearchPosition]:
+) -> list[SearchResult]:
     """Continue through the text's filters in order. If none finds anything, allow for a typo."""
-    positions: list[SearchPosition] = []
+    results: list[SearchResult] = []
 
-    def extend_positions(filter_index: int, text_filter: TextFilter) -> None:
+    def extend_results(filter_index: int, text_filter: TextFilter) -> None:
         rows = find_nearest(
             criteria,
             text_filter,
             after=after if after and after.filter_index == filter_index else None,
-            limit=limit - len(positions),
+            limit=limit - len(results),
         )
-        positions.extend(SearchPosition(filter_index, *row) for row in rows)
+        results.extend(SearchResult(filter_index, row) for row in rows)
 
-    literal_filters = criteria.text.find_ordered_filters()
     first_index = after.filter_index if after else 0
     if first_index != CORRECTED_FILTER_INDEX:
+        literal_filters = criteria.text.find_ordered_filters()
         for index, text_filter in enumerate(literal_filters):
-            if index >= first_index and len(positions) < limit:
-                extend_positions(index, text_filter)
-        if positions or after:
-            return positions
+            if index >= first_index and len(results) < limit:
+                extend_results(index, text_filter)
+        if results or after or not criteria.text.may_have_typo(literal_filters):
+            return results
 
-    if corrected_filter := criteria.text.find_corrected_filter(literal_filters):
-        extend_positions(CORRECTED_FILTER_INDEX, corrected_filter)
-    return positions
+    if corrected_filter := criteria.text.find_corrected_filter():
+        extend_results(CORRECTED_FILTER_INDEX, corrected_filter)
+    return results
 
 
 def find_nearest(
     criteria: SearchCriteria, text_filter: TextFilter, *, after: SearchPosition | None, limit: int
-) -> list[tuple[int, UUID]]:
-    """Return `(squared_distance, id)` rows, from the smallest area that holds `limit` of them."""
+) -> list[RankedRow]:
+    """Read the smallest area that holds `limit` rows."""
     if text_filter.matches_nothing:
         return []
     area = criteria.area
     is_filtered = any(criteria.item_filter) or bool(text_filter.word_patterns)
 
-    def read_rows(step_area: SearchArea) -> list[tuple[int, UUID]]:
-        query = select_nearest_positions(
+    def read_rows(step_area: SearchArea) -> list[RankedRow]:
+        query = select_nearest_rows(
             user=criteria.user,
             projection=area.projection,
             bounds=step_area.compute_bounds(has_latitude_list=step_area is not area),
@@ -110,8 +115,9 @@ def find_nearest(
         if is_filtered:
             # The best index depends on how many listings pass the filters.
             query = query.disable_plan_reuse()
-        rows_in_bounds = query.fetch_rows(after=after[1:] if after else None, limit=limit)
-        return [row for row in rows_in_bounds if row[0] <= step_area.max_squared_distance]
+        rows = map(RankedRow._make, query.fetch_rows(after=after and after[1:], limit=limit))
+        max_squared_distance = step_area.max_squared_distance
+        return [row for row in rows if row.squared_distance <= max_squared_distance]
 
     is_expanding = text_filter.book_ids is None and not criteria.item_filter.cells
     reached_km = math.sqrt(after.squared_distance) / DISTANCE_UNITS_PER_KM if after else 0
@@ -129,14 +135,6 @@ def estimate_next_step_km(step_km: float, *, filled_share: float) -> float:
     return step_km * min(math.sqrt(1.5 / filled_share), MAX_STEP_GROWTH) + 1
 
 
-def load_listings(user: User, item_ids: list[UUID]) -> list[LibraryItem]:
-    if not item_ids:
-        return []
-    items = select_listings(user=user, item_ids=item_ids).fetch_rows()
-    items_by_id = {item.id: item for item in items}
-    return [items_by_id[item_id] for item_id in item_ids if item_id in items_by_id]
-
-
 def count_listings_by_cell(criteria: SearchCriteria) -> list[MapCell]:
     def count_by_cell(text_filter: TextFilter) -> list[MapCell]:
         rows = select_cell_counts(
@@ -145,17 +143,21 @@ def count_listings_by_cell(criteria: SearchCriteria) -> list[MapCell]:
             item_filter=criteria.item_filter,
             text_filter=text_filter,
         ).fetch_rows()
+        counts_by_cell: dict[tuple[int, int], int] = defaultdict(int)
+        for lat, lng, listing_count in rows:
+            counts_by_cell[lat, lng] += listing_count
         return [
             MapCell(convert_to_degrees(lat), convert_to_degrees(lng), listing_count)
-            for lat, lng, listing_count in rows
-            if criteria.area.contains(lat, lng)
+            for (lat, lng), listing_count in counts_by_cell.items()
+            if listing_count and criteria.area.contains(lat, lng)
         ]
 
     literal_filter = criteria.text.find_filter()
     cells = count_by_cell(literal_filter)
-    if not cells and (corrected_filter := criteria.text.find_corrected_filter([literal_filter])):
-        return count_by_cell(corrected_filter)
-    return cells
+    if cells or not criteria.text.may_have_typo([literal_filter]):
+        return cells
+    corrected_filter = criteria.text.find_corrected_filter()
+    return count_by_cell(corrected_filter) if corrected_filter else []
 
 
 def count_nearby_listings(*, user: User) -> int:

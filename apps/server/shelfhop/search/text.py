@@ -87,20 +87,19 @@ class SearchText:
         book_ids = select_books_by_title(normalized_title=self.normalized_text).fetch_rows()
         return [TextFilter(book_ids), self.find_filter()._replace(excluded_book_ids=book_ids)]
 
-    def find_corrected_filter(self, literal_filters: list[TextFilter]) -> TextFilter | None:
-        """Return a filter that allows one typo in each word, or None if there can be no typo."""
+    def may_have_typo(self, literal_filters: list[TextFilter]) -> bool:
+        """A search for "dune" that finds no listing must not offer "June" instead."""
         if self.isbn13 or not self.tokens:
-            return None
-        has_books = not all(text_filter.matches_nothing for text_filter in literal_filters)
-        if has_books and self.is_spelled_as_in_catalog():
-            return None
+            return False
+        if all(text_filter.matches_nothing for text_filter in literal_filters):
+            return True
+        return not find_book_ids(build_whole_word_query(self.tokens))
+
+    def find_corrected_filter(self) -> TextFilter | None:
+        """Allow one typo in each word. Return None if no word has a correction."""
         if corrections_by_token := find_corrections(self.tokens):
             return find_word_filter(self.tokens, corrections_by_token=corrections_by_token)
         return None
-
-    def is_spelled_as_in_catalog(self) -> bool:
-        """A search for "dune" that finds no listing must not offer "June" instead."""
-        return bool(find_book_ids(build_whole_word_query(self.tokens)))
 
 
 def find_word_filter(

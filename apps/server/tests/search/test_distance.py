@@ -98,5 +98,5 @@ def test_query_count_is_constant(api_client, django_assert_num_queries, listing_
     OfferedItemFactory.create_batch(listing_count, book=BookFactory())
     get_word_sample()
 
-    with django_assert_num_queries(4):
+    with django_assert_num_queries(5):
         get_search_page(api_client, text="austen")

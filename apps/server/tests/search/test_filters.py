@@ -64,6 +64,16 @@ def test_block_hides_listings_in_both_directions(api_client, user):
     assert get_titles(api_client) == []
 
 
+@pytest.mark.parametrize(
+    ("wanted_isbn13", "listed_isbn13"), [(None, "9781250313195"), ("9781250313195", None)]
+)
+def test_missing_isbn_marks_no_book_as_wanted(api_client, user, wanted_isbn13, listed_isbn13):
+    WantedItemFactory(owner=user, book__isbn13=wanted_isbn13)
+    OfferedItemFactory(book__isbn13=listed_isbn13)
+
+    assert get_search_page(api_client)["results"][0]["is_wanted"] is False
+
+
 def test_results_mark_the_books_that_the_user_wants(api_client, user):
     WantedItemFactory(owner=user, book__work=create_listing("Same work").work)
     WantedItemFactory(owner=user, book__isbn13="9781250313195")

@@ -42,6 +42,14 @@ def test_map_leaves_out_blocked_users(api_client, user):
     assert get_counts(api_client) == {}
 
 
+def test_map_counts_only_the_visible_listings_of_a_shared_cell(api_client, user):
+    OfferedItemFactory.create_batch(2)
+    OfferedItemFactory(owner=user)
+    BlockFactory(blocker=user, blocked=OfferedItemFactory().owner)
+
+    assert get_counts(api_client) == {(-34.9, -56.18): 2}
+
+
 def test_cell_parameter_lists_those_cells_only(api_client):
     for title, cell_lat in [("First", -3490), ("Second", -3489), ("Third", -3488)]:
         create_listing(title, owner__cell_lat=cell_lat)

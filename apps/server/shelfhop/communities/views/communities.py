@@ -22,8 +22,8 @@ from shelfhop.communities.services.communities import (
     delete_administered_community,
     update_community,
 )
+from shelfhop.library.selectors import load_listings
 from shelfhop.library.serializers import ListingSerializer
-from shelfhop.search.selectors import load_listings
 
 
 class CommunityApiView(ApiView):
@@ -84,7 +84,7 @@ class CommunityListingListView(ApiView):
     def get(self, request: Request, community_id: UUID) -> Response:
         query = self.validate_query(TextQuerySerializer)
         items = list_community_listings(user=self.user, community_id=community_id, **query)
-        listings = load_listings(self.user, [item.id for item in self.read_page(items)])
+        listings = load_listings([item.id for item in self.read_page(items)])
         return self.build_list_response(ListingSerializer, listings)
 
 
