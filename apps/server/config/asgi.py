@@ -26,3 +26,5 @@ application = socketio.ASGIApp(
 import_module(settings.ROOT_URLCONF)
 load_cities()
 gc.freeze()
+# Open sockets still make a full collection long, so make collections rare.
+gc.set_threshold(10_000)

@@ -1,11 +1,15 @@
+from importlib import import_module
+
 from django.conf import settings
 from django.contrib import admin
 from django.urls import include, path
 
+# One list: the resolver raises an exception for each `include` that it passes without a match.
 api_urlpatterns = [
-    path("", include(f"shelfhop.{domain}.urls"))
+    pattern
     for domain in settings.DOMAINS
     if domain not in {"cities", "realtime"}
+    for pattern in import_module(f"shelfhop.{domain}.urls").urlpatterns
 ]
 
 urlpatterns = [

@@ -1,17 +1,20 @@
+from functools import lru_cache
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import OuterRef, QuerySet
+from django.utils import timezone
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.exceptions import TokenError
-from rest_framework_simplejwt.tokens import Token
+from rest_framework_simplejwt.tokens import AccessToken, Token
 
 from shelfhop.accounts.models import User, select_blocked_user_ids
 from shelfhop.core.compiled.queries import prepare_query
 from shelfhop.core.errors import NotAuthenticatedError
 
 SESSION_ID_CLAIM = "session_id"
+MAX_CACHED_TOKEN_COUNT = 4096
 
 
 def get_session_id(token: Token) -> UUID:
@@ -41,8 +44,22 @@ def get_session_user(session_id: UUID) -> User:
     return user
 
 
+@lru_cache(MAX_CACHED_TOKEN_COUNT)
+def decode_access_token(encoded_token: bytes) -> AccessToken:
+    """A client sends one token many times. The caller must check the expiry of a cached one."""
+    return AccessToken(encoded_token)  # type: ignore[arg-type]
+
+
 class SessionJWTAuthentication(JWTAuthentication):
     """Accepts an access token only while its `DeviceSession` exists."""
+
+    def get_validated_token(self, raw_token: bytes) -> Token:
+        try:
+            token = decode_access_token(raw_token)
+            token.check_exp(current_time=timezone.now())
+        except TokenError as error:
+            raise NotAuthenticatedError from error
+        return token
 
     def get_user(self, validated_token: Token) -> User:  # type: ignore[override]
         return get_session_user(get_session_id(validated_token))

@@ -24,6 +24,13 @@ def test_access_token_expires_after_15_minutes(api_client):
         assert api_client.get("/me").status_code == 401
 
 
+def test_access_token_that_was_used_still_expires(api_client):
+    api_client.get("/me")
+
+    with time_machine.travel(timezone.now() + timedelta(minutes=16)):
+        assert api_client.get("/me").json()["code"] == "not_authenticated"
+
+
 def test_refresh_returns_a_working_access_token(api_client, guest_client):
     with time_machine.travel(timezone.now() + timedelta(days=59)):
         access = refresh(guest_client, api_client.tokens.refresh).json()["access"]
