@@ -26,5 +26,5 @@ application = socketio.ASGIApp(
 import_module(settings.ROOT_URLCONF)
 load_cities()
 gc.freeze()
-# Open sockets still make a full collection long, so make collections rare.
-gc.set_threshold(10_000)
+# Open sockets still make it long, so make it rarer. Closed sockets stay in memory until it runs.
+gc.set_threshold(3000)
