@@ -1,8 +1,8 @@
 """Tells common words from rare ones. That chooses how a search runs, and never what it finds."""
 
 import time
-from bisect import bisect_left
-from collections.abc import Iterable
+from bisect import bisect_left, bisect_right
+from collections.abc import Iterable, Mapping
 from functools import lru_cache
 
 from shelfhop.catalog.models import Book
@@ -20,14 +20,21 @@ class WordSample:
         self.words = [word for word, _ in entries]
         self.text_indexes = [index for _, index in entries]
 
-    def is_common(self, *tokens: str) -> bool:
-        """Whether, in many texts, each of `tokens` starts a word."""
-        text_indexes = set.intersection(*map(self.find_text_indexes, tokens))
-        return len(text_indexes) >= MIN_COMMON_COUNT
+    def is_common(
+        self, *tokens: str, corrections_by_token: Mapping[str, list[str]] | None = None
+    ) -> bool:
+        """Whether many texts have, for each token, a word that it starts or that corrects it."""
+        corrections = corrections_by_token or {}
+        text_indexes = (
+            self.find_text_indexes(token, token + LAST_CHARACTER).union(
+                *(self.find_text_indexes(word, word) for word in corrections.get(token, ()))
+            )
+            for token in tokens
+        )
+        return len(set.intersection(*text_indexes)) >= MIN_COMMON_COUNT
 
-    def find_text_indexes(self, prefix: str) -> set[int]:
-        start = bisect_left(self.words, prefix)
-        stop = bisect_left(self.words, prefix + LAST_CHARACTER)
+    def find_text_indexes(self, first_word: str, last_word: str) -> set[int]:
+        start, stop = bisect_left(self.words, first_word), bisect_right(self.words, last_word)
         return set(self.text_indexes[start:stop])
 
 

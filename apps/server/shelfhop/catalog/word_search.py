@@ -48,9 +48,7 @@ def build_prefix_query(
     }
     sample = get_word_sample()
     rare_tokens = [
-        token
-        for token in tokens
-        if not any(map(sample.is_common, [token, *corrections.get(token, ())]))
+        token for token in tokens if not sample.is_common(token, corrections_by_token=corrections)
     ]
     longest_tokens = sorted(rare_tokens or tokens, key=len, reverse=True)[:MAX_INDEXED_TOKEN_COUNT]
     # The index can skip through the books of a whole word, so each of these narrows it cheaply.

@@ -54,5 +54,9 @@ class OptionalOverlapLookup(TemplateLookup):
     template = "(CARDINALITY({rhs}::varchar[]) = 0 OR {lhs} && {rhs}::varchar[])"
 
 
+class SubstringLookup(TemplateLookup):
+    template = "STRPOS({lhs}, {rhs}) > 0"
+
+
 class LikeAnyLookup(TemplateLookup):
     template = "{lhs} LIKE ANY({rhs})"

@@ -102,7 +102,7 @@ def find_nearest(
     if text_filter.matches_nothing:
         return []
     area = criteria.area
-    is_filtered = any(criteria.item_filter) or bool(text_filter.word_patterns)
+    is_filtered = any(criteria.item_filter) or text_filter.reads_item_text
 
     def read_rows(step_area: SearchArea) -> list[RankedRow]:
         query = select_nearest_rows(

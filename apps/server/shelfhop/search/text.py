@@ -16,7 +16,7 @@ from shelfhop.catalog.word_search import (
     build_whole_word_query,
 )
 from shelfhop.core.compiled.queries import prepare_query
-from shelfhop.core.lookups import LikeAnyLookup
+from shelfhop.core.lookups import LikeAnyLookup, SubstringLookup
 from shelfhop.core.text import normalize_text, split_tokens
 from shelfhop.search.spelling import find_corrections
 
@@ -36,7 +36,9 @@ class TextFilter(NamedTuple):
     """Without values, it matches every item."""
 
     book_ids: list[UUID] | None = None
-    # For each token, the `LIKE` patterns of which an item's text needs one.
+    # An item's text needs each of these. They are found faster than patterns.
+    substrings: tuple[str, ...] = ()
+    # For each token with corrections, the `LIKE` patterns of which an item's text needs one.
     word_patterns: tuple[list[str], ...] = ()
     excluded_book_ids: list[UUID] | None = None
 
@@ -44,9 +46,14 @@ class TextFilter(NamedTuple):
     def matches_nothing(self) -> bool:
         return self.book_ids == []
 
+    @property
+    def reads_item_text(self) -> bool:
+        return bool(self.substrings or self.word_patterns)
+
     def build_condition(self) -> Q:
         condition = Q(
-            *(LikeAnyLookup(ITEM_SEARCH_TEXT, patterns) for patterns in self.word_patterns)
+            *(SubstringLookup(ITEM_SEARCH_TEXT, substring) for substring in self.substrings),
+            *(LikeAnyLookup(ITEM_SEARCH_TEXT, patterns) for patterns in self.word_patterns),
         )
         if self.book_ids is not None:
             condition &= Q(book__any=self.book_ids)
@@ -106,16 +113,17 @@ def find_word_filter(
     tokens: list[str], *, corrections_by_token: dict[str, list[str]]
 ) -> TextFilter:
     """Name the matching books if they are few, and otherwise match the text of each item."""
-    if not get_word_sample().is_common(*tokens):
+    if not get_word_sample().is_common(*tokens, corrections_by_token=corrections_by_token):
         book_ids = find_book_ids(build_prefix_query(tokens, corrections_by_token))
         if len(book_ids) <= MAX_BOOK_COUNT:
             return TextFilter(book_ids)
     # Normalized text has no `%`, `_` or backslash.
     word_patterns = (
-        [f"% {token}%", *(f"% {word} %" for word in corrections_by_token.get(token, ()))]
-        for token in tokens
+        [f"% {token}%", *(f"% {word} %" for word in corrections)]
+        for token, corrections in corrections_by_token.items()
     )
-    return TextFilter(word_patterns=tuple(word_patterns))
+    substrings = (f" {token}" for token in tokens if token not in corrections_by_token)
+    return TextFilter(substrings=tuple(substrings), word_patterns=tuple(word_patterns))
 
 
 def find_book_ids(word_query: WordQuery) -> list[UUID]:
