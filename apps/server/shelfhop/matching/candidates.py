@@ -11,14 +11,14 @@ from django.db.models import OuterRef, Q, QuerySet
 from shelfhop.accounts.models import User
 from shelfhop.catalog.models import Book
 from shelfhop.cities.geometry import Projection, build_projection
-from shelfhop.core.compiled.queries import compile_query, prepare_query
+from shelfhop.core.compiled.queries import prepare_query
 from shelfhop.library.models import LibraryItem, build_other_owner_filter
 from shelfhop.matching.models import MatchDismissal, MatchKind
 from shelfhop.matching.user_keys import (
+    PackedItems,
     UserKey,
-    aggregate_owner_keys,
+    build_packed_item_aggregates,
     filter_user_keys,
-    parse_user_keys,
 )
 
 COUNTERPART_KINDS: dict[str, str] = {
@@ -44,6 +44,7 @@ class CandidateGroup:
     kind: MatchKind
     book_id: UUID
     own_item: OwnItem
+    items: PackedItems
     user_keys: set[UserKey]
     is_dismissed: bool = False
 
@@ -64,15 +65,18 @@ def find_candidate_groups(user: User) -> list[CandidateGroup]:
         ),
         projection=build_projection(user.cell),
     ).fetch_rows()
-    groups = [
-        CandidateGroup(
-            kind=get_one_way_kind(counterpart_kind=kind, mode=mode),
-            book_id=book_id,
-            own_item=own_items_by_kind[COUNTERPART_KINDS[kind]][book_id],
-            user_keys=parse_user_keys(concatenated_keys),
+    groups = []
+    for kind, book_id, mode, *packed_columns in rows:
+        items = PackedItems(*packed_columns)
+        groups.append(
+            CandidateGroup(
+                kind=get_one_way_kind(counterpart_kind=kind, mode=mode),
+                book_id=book_id,
+                own_item=own_items_by_kind[COUNTERPART_KINDS[kind]][book_id],
+                items=items,
+                user_keys=items.parse_user_keys(),
+            )
         )
-        for kind, book_id, mode, concatenated_keys in rows
-    ]
     return split_dismissed_groups(groups)
 
 
@@ -109,7 +113,7 @@ def build_counterpart_filter(user: User, *, own_kind: str, city_id: int) -> Q:
     return Q(build_other_owner_filter(user), kind=COUNTERPART_KINDS[own_kind], city_id=city_id)
 
 
-@compile_query
+@prepare_query
 def select_candidate_groups(
     *,
     user: User,
@@ -124,7 +128,7 @@ def select_candidate_groups(
             book__any=book_ids,
         )
         .values_list("kind", "book_id", "mode")
-        .annotate(user_keys=aggregate_owner_keys(projection))
+        .annotate(**build_packed_item_aggregates(projection))
         for own_kind, book_ids in books_by_own_kind
     )
     return first_groups.union(*other_groups, all=True)

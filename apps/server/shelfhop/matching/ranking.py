@@ -2,7 +2,7 @@
 
 import heapq
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -23,6 +23,8 @@ class RankedMatch:
     """The groups that hold one user; the first of each list has the book that the card shows."""
 
     user_id: UUID
+    their_item_id: UUID | None
+    my_item_id: UUID | None
     offer_groups: list[CandidateGroup]
     want_groups: list[CandidateGroup]
 
@@ -58,45 +60,47 @@ def get_display_priority(group: CandidateGroup) -> tuple[bool, bool, int, int, U
 def rank_matches(groups: list[CandidateGroup], *, start: int, stop: int) -> Ranking:
     """Return the matches from index `start` up to `stop`."""
     groups = sorted(groups, key=get_display_priority)
-    user_keys = collect_user_keys(group for group in groups if not group.is_dismissed)
-    capped_sort_keys = [
-        (index // MAX_MATCHES_PER_WORK, *sort_key)
-        for sort_keys in build_sort_keys_by_work(groups, user_keys, limit=stop).values()
-        for index, sort_key in enumerate(sorted(sort_keys)[:stop])
-    ]
-    page_sort_keys = sorted(capped_sort_keys)[start:stop]
-    matches = [build_ranked_match(user_key, groups) for *_, user_key in page_sort_keys]
-    return Ranking(matches, total_count=len(user_keys))
-
-
-def build_sort_keys_by_work(
-    groups: list[CandidateGroup], user_keys: set[UserKey], *, limit: int
-) -> dict[UUID, list[SortKey]]:
-    """Assign each of `user_keys` to the Work of the first of `groups` that holds it.
-
-    Only the nearest `limit` users of each group and kind can reach the page.
-    """
-    mutual_keys = find_mutual_user_keys(groups)
-    unassigned_keys = user_keys.copy()
-
     sort_keys_by_work: dict[UUID, list[SortKey]] = defaultdict(list)
+    total_count = 0
+    for work_id, kind, user_keys in assign_users(groups):
+        total_count += len(user_keys)
+        # Only the nearest users of each set can reach the page.
+        sort_keys_by_work[work_id] += [
+            (KIND_INDEXES[kind], user_key) for user_key in heapq.nsmallest(stop, user_keys)
+        ]
+
+    capped_sort_keys = sorted(
+        (index // MAX_MATCHES_PER_WORK, *sort_key)
+        for sort_keys in sort_keys_by_work.values()
+        for index, sort_key in enumerate(sorted(sort_keys)[:stop])
+    )
+    matches = [build_ranked_match(key, groups) for *_, key in capped_sort_keys[start:stop]]
+    return Ranking(matches, total_count)
+
+
+def assign_users(groups: list[CandidateGroup]) -> Iterator[tuple[UUID, MatchKind, set[UserKey]]]:
+    """Yield each match's user once, with the Work of the first of `groups` that holds the user."""
+    mutual_keys = find_mutual_user_keys(groups)
+    skipped_keys = collect_user_keys(group for group in groups if group.is_dismissed).difference(
+        *(group.user_keys for group in groups if not group.is_dismissed)
+    )
     for group in groups:
-        group_keys = unassigned_keys & group.user_keys
-        unassigned_keys -= group_keys
-        for kind, kind_keys in [
-            (MatchKind.MUTUAL, group_keys & mutual_keys),
-            (group.kind, group_keys - mutual_keys),
-        ]:
-            sort_keys_by_work[group.own_item.work_id] += [
-                (KIND_INDEXES[kind], user_key) for user_key in heapq.nsmallest(limit, kind_keys)
-            ]
-    return sort_keys_by_work
+        user_keys = group.user_keys - skipped_keys
+        skipped_keys |= user_keys
+        group_mutual_keys = user_keys & mutual_keys
+        user_keys -= group_mutual_keys
+        yield group.own_item.work_id, MatchKind.MUTUAL, group_mutual_keys
+        yield group.own_item.work_id, group.kind, user_keys
 
 
 def build_ranked_match(user_key: UserKey, groups: list[CandidateGroup]) -> RankedMatch:
     user_groups = [group for group in groups if user_key in group.user_keys]
+    offer_groups = [group for group in user_groups if group.is_offer]
+    want_groups = [group for group in user_groups if not group.is_offer]
     return RankedMatch(
         user_id=parse_user_id(user_key),
-        offer_groups=[group for group in user_groups if group.is_offer],
-        want_groups=[group for group in user_groups if not group.is_offer],
+        their_item_id=offer_groups[0].items.find_item_id(user_key) if offer_groups else None,
+        my_item_id=want_groups[0].own_item.id if want_groups else None,
+        offer_groups=offer_groups,
+        want_groups=want_groups,
     )

@@ -7,7 +7,7 @@ from django.db.models import Q, QuerySet
 from shelfhop.accounts.models import User
 from shelfhop.accounts.selectors import get_user_summaries
 from shelfhop.catalog.models import Book
-from shelfhop.core.compiled.queries import compile_query
+from shelfhop.core.compiled.queries import prepare_query
 from shelfhop.library.models import LibraryItem
 from shelfhop.library.selectors import ITEM_SUMMARY_FIELDS, LISTED_ITEMS, build_same_book_filter
 from shelfhop.matching.candidates import (
@@ -48,27 +48,24 @@ def list_matches(*, user: User, start: int, stop: int) -> MatchPage:
 
 def load_matches(ranked_matches: list[RankedMatch]) -> list[Match]:
     users = get_user_summaries([ranked.user_id for ranked in ranked_matches])
-    items = load_displayed_items(ranked_matches)
-    items_by_id = {item.id: item for item in items}
-    # Of several copies, the last one in the dict is the one that can be given away.
-    items_by_owner_and_book = {
-        (item.owner_id, item.book_id): item
-        for item in sorted(items, key=lambda item: item.mode != LibraryItem.Mode.EXCHANGE)
+    item_ids = {
+        item_id
+        for ranked in ranked_matches
+        for item_id in (ranked.their_item_id, ranked.my_item_id)
+        if item_id
     }
+    items = {item.id: item for item in select_listed_items(item_ids=list(item_ids)).fetch_rows()}
 
     matches = []
     for ranked in ranked_matches:
-        offers, wants = ranked.offer_groups, ranked.want_groups
         try:
             match = Match(
                 user=users[ranked.user_id],
                 kind=ranked.kind,
-                their_item=(
-                    items_by_owner_and_book[ranked.user_id, offers[0].book_id] if offers else None
-                ),
-                their_book_count=count_works(offers),
-                my_item=items_by_id[wants[0].own_item.id] if wants else None,
-                my_book_count=count_works(wants),
+                their_item=items[ranked.their_item_id] if ranked.their_item_id else None,
+                their_book_count=count_works(ranked.offer_groups),
+                my_item=items[ranked.my_item_id] if ranked.my_item_id else None,
+                my_book_count=count_works(ranked.want_groups),
             )
         except KeyError:
             # The item was reserved or removed after the candidates were read.
@@ -77,23 +74,9 @@ def load_matches(ranked_matches: list[RankedMatch]) -> list[Match]:
     return matches
 
 
-def load_displayed_items(ranked_matches: list[RankedMatch]) -> list[LibraryItem]:
-    with_offer = [ranked for ranked in ranked_matches if ranked.offer_groups]
-    with_want = [ranked for ranked in ranked_matches if ranked.want_groups]
-    return select_displayed_items(
-        owner_ids=[ranked.user_id for ranked in with_offer],
-        book_ids=[ranked.offer_groups[0].book_id for ranked in with_offer],
-        own_item_ids=[ranked.want_groups[0].own_item.id for ranked in with_want],
-    ).fetch_rows()
-
-
-@compile_query
-def select_displayed_items(
-    *, owner_ids: list[UUID], book_ids: list[UUID], own_item_ids: list[UUID]
-) -> QuerySet[LibraryItem]:
-    is_displayed = Q(owner__any=owner_ids, book__any=book_ids) | Q(id__any=own_item_ids)
-    items = LISTED_ITEMS.filter(is_displayed).select_related("book")
-    return items.only("owner", *ITEM_SUMMARY_FIELDS)
+@prepare_query
+def select_listed_items(*, item_ids: list[UUID]) -> QuerySet[LibraryItem]:
+    return LISTED_ITEMS.filter(id__any=item_ids).select_related("book").only(*ITEM_SUMMARY_FIELDS)
 
 
 def count_works(groups: list[CandidateGroup]) -> int:
