@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Shelfhop API
-  version: 1.1.0
+  version: 1.1.1
 paths:
   /api/v1/auth/email/request:
     post:
