@@ -26,5 +26,6 @@ application = socketio.ASGIApp(
 import_module(settings.ROOT_URLCONF)
 load_cities()
 gc.freeze()
-# Open sockets still make it long, so make it rarer. Closed sockets stay in memory until it runs.
+# Its duration still grows with the socket count, and a threshold above the default 700 makes it
+# less frequent. A much higher one would keep more closed sockets in memory.
 gc.set_threshold(3000)

@@ -14,6 +14,7 @@ class TemplateLookup(Lookup[Any]):
     def as_sql(self, compiler: Any, connection: Any) -> Any:
         lhs_sql, lhs_parameters = self.process_lhs(compiler, connection)
         rhs_sql, rhs_parameters = self.process_rhs(compiler, connection)
+        # A side's parameters repeat for each of its occurrences in the template.
         parameters = tuple(
             parameter
             for side in re.findall(r"{(lhs|rhs)}", self.template)
@@ -35,8 +36,8 @@ class AnyLookup(TemplateLookup):
 class OptionalAnyLookup(TemplateLookup):
     """As `__any`, and every row passes an empty list.
 
-    A plan for the values keeps only one branch. The second is an equality, which an index can
-    check on any of its columns.
+    A plan for the values keeps only one branch. With one value the condition is an equality,
+    which an index can check on any of its columns.
     """
 
     lookup_name = "optional_any"

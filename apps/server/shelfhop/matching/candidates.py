@@ -39,10 +39,11 @@ class OwnItem(NamedTuple):
 
 @dataclass(frozen=True, slots=True)
 class CandidateGroup:
-    """The users whose item of one Book matches `own_item` in the same one-way `kind`."""
+    """The users whose item of one Book and `mode` matches `own_item`, in the one-way `kind`."""
 
     kind: MatchKind
     book_id: UUID
+    mode: str | None
     own_item: OwnItem
     items: PackedItems
     user_keys: set[UserKey]
@@ -59,7 +60,7 @@ def find_candidate_groups(user: User) -> list[CandidateGroup]:
         return []
     rows = select_candidate_groups(
         user=user,
-        books_by_own_kind=tuple(
+        book_ids_by_own_kind=tuple(
             (LibraryItem.Kind(own_kind), list(own_items_by_book))
             for own_kind, own_items_by_book in own_items_by_kind.items()
         ),
@@ -72,6 +73,7 @@ def find_candidate_groups(user: User) -> list[CandidateGroup]:
             CandidateGroup(
                 kind=get_one_way_kind(counterpart_kind=kind, mode=mode),
                 book_id=book_id,
+                mode=mode,
                 own_item=own_items_by_kind[COUNTERPART_KINDS[kind]][book_id],
                 items=items,
                 user_keys=items.parse_user_keys(),
@@ -117,7 +119,7 @@ def build_counterpart_filter(user: User, *, own_kind: str, city_id: int) -> Q:
 def select_candidate_groups(
     *,
     user: User,
-    books_by_own_kind: tuple[tuple[LibraryItem.Kind, list[UUID]], ...],
+    book_ids_by_own_kind: tuple[tuple[LibraryItem.Kind, list[UUID]], ...],
     projection: Projection,
 ) -> QuerySet[LibraryItem, Any]:
     """One statement reads both directions, so a user who moves has one key in all groups."""
@@ -129,7 +131,7 @@ def select_candidate_groups(
         )
         .values_list("kind", "book_id", "mode")
         .annotate(**build_packed_item_aggregates(projection))
-        for own_kind, book_ids in books_by_own_kind
+        for own_kind, book_ids in book_ids_by_own_kind
     )
     return first_groups.union(*other_groups, all=True)
 

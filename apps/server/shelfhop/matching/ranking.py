@@ -50,11 +50,18 @@ def find_mutual_user_keys(groups: list[CandidateGroup]) -> set[UserKey]:
     return set().union(*(wanting_keys & group.user_keys for group in groups if group.is_offer))
 
 
-def get_display_priority(group: CandidateGroup) -> tuple[bool, bool, int, int, UUID]:
+def get_display_priority(group: CandidateGroup) -> tuple[bool, bool, int, int, UUID, str]:
     """A card shows a book that is new to the viewer, then a gift, then the rarest one."""
     kind_index = KIND_INDEXES[group.kind]
     user_count = len(group.user_keys)
-    return (not group.is_offer, group.is_dismissed, kind_index, user_count, group.book_id)
+    return (
+        not group.is_offer,
+        group.is_dismissed,
+        kind_index,
+        user_count,
+        group.book_id,
+        group.mode or "",
+    )
 
 
 def rank_matches(groups: list[CandidateGroup], *, start: int, stop: int) -> Ranking:
@@ -81,6 +88,7 @@ def rank_matches(groups: list[CandidateGroup], *, start: int, stop: int) -> Rank
 def assign_users(groups: list[CandidateGroup]) -> Iterator[tuple[UUID, MatchKind, set[UserKey]]]:
     """Yield each match's user once, with the Work of the first of `groups` that holds the user."""
     mutual_keys = find_mutual_user_keys(groups)
+    # At first the users who are dismissed in all their groups; each yielded user joins them.
     skipped_keys = collect_user_keys(group for group in groups if group.is_dismissed).difference(
         *(group.user_keys for group in groups if not group.is_dismissed)
     )

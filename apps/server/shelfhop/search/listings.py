@@ -33,10 +33,11 @@ class Listing(NamedTuple):
     book: Book
     owner: User
     is_wanted: bool
+    # The indexes hold only available items.
     status: str = LibraryItem.Status.AVAILABLE
 
 
-def load_listings(user: User, rows: Sequence[RankedRow]) -> list[Listing]:
+def load_search_listings(user: User, rows: Sequence[RankedRow]) -> list[Listing]:
     if not rows:
         return []
     books = select_books(user=user, book_ids=list({row.book_id for row in rows})).fetch_rows()

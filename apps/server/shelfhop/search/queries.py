@@ -42,13 +42,13 @@ def select_nearest_rows(
 def select_cell_counts(
     *, user: User, bounds: Bounds, item_filter: ItemFilter, text_filter: TextFilter
 ) -> QuerySet[LibraryItem, tuple[int, int, int]]:
-    """A cell's rows add up to its count: one of all listings, and a negative one of hidden owners.
+    """Return each cell's count of all listings, and a negative count of own and blocked ones.
 
-    That is cheaper than checking the owner of every listing.
+    Adding them up is cheaper than checking the owner of every listing.
     """
     conditions = (part.build_condition() for part in (bounds, item_filter, text_filter))
     cells = LISTED_ITEMS.filter(*conditions).values_list("cell_lat", "cell_lng")
-    hidden_cells = cells.exclude(build_other_owner_filter(user))
+    hidden_cells = cells.filter(owner__any=user.own_and_blocked_ids)
     return cells.annotate(listing_count=Count("*")).union(
         hidden_cells.annotate(listing_count=-Count("*")), all=True
     )

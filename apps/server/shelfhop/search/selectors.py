@@ -9,7 +9,7 @@ from shelfhop.cities.expressions import build_squared_distance_expression
 from shelfhop.cities.geometry import DISTANCE_UNITS_PER_KM, build_projection, convert_to_degrees
 from shelfhop.search.area import SearchArea
 from shelfhop.search.criteria import DEFAULT_RADIUS_KM, SearchCriteria
-from shelfhop.search.listings import Listing, RankedRow, load_listings
+from shelfhop.search.listings import Listing, RankedRow, load_search_listings
 from shelfhop.search.queries import filter_listings, select_cell_counts, select_nearest_rows
 from shelfhop.search.text import TextFilter
 
@@ -60,7 +60,7 @@ def search_listings(
     results = find_results(criteria, after=after, limit=page_size + 1)
     page_results = results[:page_size]
     return SearchPage(
-        listings=load_listings(criteria.user, [result.row for result in page_results]),
+        listings=load_search_listings(criteria.user, [result.row for result in page_results]),
         next_position=page_results[-1].position if len(results) > page_size else None,
         is_corrected=any(result.filter_index == CORRECTED_FILTER_INDEX for result in results),
     )
@@ -115,7 +115,8 @@ def find_nearest(
         if is_filtered:
             # The best index depends on how many listings pass the filters.
             query = query.disable_plan_reuse()
-        rows = map(RankedRow._make, query.fetch_rows(after=after and after[1:], limit=limit))
+        position = (after.squared_distance, after.item_id) if after else None
+        rows = map(RankedRow._make, query.fetch_rows(after=position, limit=limit))
         max_squared_distance = step_area.max_squared_distance
         return [row for row in rows if row.squared_distance <= max_squared_distance]
 

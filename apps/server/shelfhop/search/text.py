@@ -95,7 +95,7 @@ class SearchText:
         return [TextFilter(book_ids), self.find_filter()._replace(excluded_book_ids=book_ids)]
 
     def may_have_typo(self, literal_filters: list[TextFilter]) -> bool:
-        """A search for "dune" that finds no listing must not offer "June" instead."""
+        """False if a book has these very words: "dune" without a listing must not offer "June"."""
         if self.isbn13 or not self.tokens:
             return False
         if all(text_filter.matches_nothing for text_filter in literal_filters):

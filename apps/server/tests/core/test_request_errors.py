@@ -14,6 +14,12 @@ def test_unparsable_body_gets_a_json_error(guest_client, body):
     assert (response.status_code, response.json()["code"]) == (400, "malformed_request")
 
 
+def test_accept_header_is_ignored(api_client):
+    response = api_client.get("/me", HTTP_ACCEPT="text/html")
+
+    assert (response.status_code, response["Content-Type"]) == (200, "application/json")
+
+
 def test_oversized_json_body_is_refused(guest_client):
     response = post_raw(guest_client, b" " * (256 * 1024 + 1))
 

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 import pytest
 
 from tests.accounts.factories import BlockFactory, UserFactory
@@ -130,6 +132,24 @@ def test_copies_count_as_one_book(api_client, user, other_user):
     OfferedItemFactory(owner=other_user, book=book, mode="give")
 
     assert get_matches(api_client)[0]["their_book_count"] == 1
+
+
+@pytest.mark.parametrize("id_numbers", [(1, 2, 3), (3, 1, 2), (3, 2, 1)])
+def test_equal_copies_show_the_one_with_the_lowest_id(api_client, user, other_user, id_numbers):
+    book = WantedItemFactory(owner=user).book
+    for number in id_numbers:
+        OfferedItemFactory(id=UUID(int=number), owner=other_user, book=book)
+
+    assert get_matches(api_client)[0]["their_item"]["id"] == str(UUID(int=1))
+
+
+@pytest.mark.parametrize("modes", [("give", "either"), ("either", "give")])
+def test_shown_copy_is_independent_of_creation_order(api_client, user, other_user, modes):
+    book = WantedItemFactory(owner=user).book
+    for mode in modes:
+        OfferedItemFactory(owner=other_user, book=book, mode=mode)
+
+    assert get_matches(api_client)[0]["their_item"]["mode"] == "either"
 
 
 def test_gift_match_shows_the_copy_that_can_be_given(api_client, user, other_user):

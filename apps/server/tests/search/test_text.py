@@ -104,6 +104,14 @@ def test_edited_listing_is_found_by_its_new_title(api_client, other_client, othe
     assert get_titles(api_client, text="persu") == ["Persuasion"]
 
 
+def test_corrected_search_continues_after_the_catalog_gains_the_word(api_client):
+    create_copies(create_listing("June"), 25)
+    cursor = get_search_page(api_client, text="dune")["next_cursor"]
+    BookFactory(title="Dune")
+
+    assert get_titles(api_client, text="dune", cursor=cursor) == ["June"] * 6
+
+
 def test_blank_text_browses(api_client):
     assert get_titles(api_client, text="  ") == ["Unrelated"]
 

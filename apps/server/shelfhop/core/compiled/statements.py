@@ -14,7 +14,7 @@ from psycopg.sql import quote
 from shelfhop.core.compiled.placeholders import Parameter, Path, get_value
 from shelfhop.core.compiled.rows import build_row_reader
 
-# Each one holds its last result.
+# Each one holds its connection object and its last result until it is evicted.
 MAX_CACHED_CURSOR_COUNT = 500
 
 
@@ -41,7 +41,7 @@ class Statement:
 
     def execute(self, arguments: dict[str, Any], *, reuses_plan: bool) -> CursorWrapper:
         values: list[Any] = [get_value(arguments, path) for path in self.paths]
-        cursor = open_cursor(self.sql, reuses_plan=reuses_plan)
+        cursor = get_cached_cursor(self.sql, reuses_plan=reuses_plan)
         cursor.execute(self.sql, values)
         return cursor
 
@@ -63,8 +63,11 @@ class SelectStatement(Statement):
         return list(map(self.read_row, rows))
 
 
-def open_cursor(sql: str, *, reuses_plan: bool) -> CursorWrapper:
-    """Django's own cursor merges the values into the SQL, which then cannot be prepared."""
+def get_cached_cursor(sql: str, *, reuses_plan: bool) -> CursorWrapper:
+    """Django's own cursor merges the values into the SQL, which then cannot be prepared.
+
+    The caller must not close the cursor.
+    """
     # Each attribute of the `connection` proxy costs a thread-local lookup.
     database = connections[DEFAULT_DB_ALIAS]
     database.ensure_connection()
@@ -78,5 +81,8 @@ def open_cursor(sql: str, *, reuses_plan: bool) -> CursorWrapper:
 def get_raw_cursor(
     raw_connection: Connection[Any], sql: str, *, reuses_plan: bool
 ) -> RawCursor[Any]:
-    """A cursor that repeats `sql` keeps its adapters. One thread at a time holds a connection."""
+    """`sql` is only a cache key: a cursor that repeats a statement keeps its adapters.
+
+    One thread at a time holds a connection, and with it that connection's cursors.
+    """
     return RawCursor(raw_connection) if reuses_plan else UnpreparedCursor(raw_connection)
