@@ -34,7 +34,7 @@ class AnyLookup(TemplateLookup):
 
 @CharField.register_lookup
 class OptionalAnyLookup(TemplateLookup):
-    """As `__any`, and every row passes an empty list.
+    """As `__any`, except that an empty list matches every row.
 
     A plan for the values keeps only one branch. With one value the condition is an equality,
     which an index can check on any of its columns.
@@ -49,7 +49,7 @@ class OptionalAnyLookup(TemplateLookup):
 
 @ArrayField.register_lookup
 class OptionalOverlapLookup(TemplateLookup):
-    """As `__overlap` on an array of `CharField`, and every row passes an empty list."""
+    """As `__overlap` on an array of `CharField`, except that an empty list matches every row."""
 
     lookup_name = "optional_overlap"
     template = "(CARDINALITY({rhs}::varchar[]) = 0 OR {lhs} && {rhs}::varchar[])"

@@ -24,9 +24,12 @@ class RankedMatch:
 
     user_id: UUID
     their_item_id: UUID | None
-    my_item_id: UUID | None
     offer_groups: list[CandidateGroup]
     want_groups: list[CandidateGroup]
+
+    @property
+    def my_item_id(self) -> UUID | None:
+        return self.want_groups[0].own_item.id if self.want_groups else None
 
     @property
     def kind(self) -> MatchKind:
@@ -108,7 +111,6 @@ def build_ranked_match(user_key: UserKey, groups: list[CandidateGroup]) -> Ranke
     return RankedMatch(
         user_id=parse_user_id(user_key),
         their_item_id=offer_groups[0].items.find_item_id(user_key) if offer_groups else None,
-        my_item_id=want_groups[0].own_item.id if want_groups else None,
         offer_groups=offer_groups,
         want_groups=want_groups,
     )

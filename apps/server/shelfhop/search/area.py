@@ -44,5 +44,6 @@ class SearchArea:
         radius = self.radius_km * DISTANCE_UNITS_PER_KM
         lat_span, lng_span = int(radius / cell_height), int(radius / cell_width)
         south, north = lat - lat_span, lat + lat_span
+        # One latitude stays a range: PostgreSQL plans a list again for each query.
         latitudes = list(range(south, north + 1)) if has_latitude_list and lat_span else None
         return Bounds(south, north, lng - lng_span, lng + lng_span, latitudes)

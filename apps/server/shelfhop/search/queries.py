@@ -13,12 +13,16 @@ from shelfhop.search.criteria import ItemFilter
 from shelfhop.search.listings import RankedRow
 from shelfhop.search.text import TextFilter
 
+ListingFilter = Bounds | ItemFilter | TextFilter
 
-def filter_listings(
-    user: User, *filters: Bounds | ItemFilter | TextFilter
-) -> QuerySet[LibraryItem]:
-    conditions = [listing_filter.build_condition() for listing_filter in filters]
-    return LISTED_ITEMS.filter(build_other_owner_filter(user), *conditions)
+
+def filter_all_listings(*filters: ListingFilter) -> QuerySet[LibraryItem]:
+    """Include the viewer's own listings and those of blocked users."""
+    return LISTED_ITEMS.filter(*(listing_filter.build_condition() for listing_filter in filters))
+
+
+def filter_listings(user: User, *filters: ListingFilter) -> QuerySet[LibraryItem]:
+    return filter_all_listings(*filters).filter(build_other_owner_filter(user))
 
 
 @prepare_query
@@ -46,8 +50,9 @@ def select_cell_counts(
 
     Adding them up is cheaper than checking the owner of every listing.
     """
-    conditions = (part.build_condition() for part in (bounds, item_filter, text_filter))
-    cells = LISTED_ITEMS.filter(*conditions).values_list("cell_lat", "cell_lng")
+    cells = filter_all_listings(bounds, item_filter, text_filter).values_list(
+        "cell_lat", "cell_lng"
+    )
     hidden_cells = cells.filter(owner__any=user.own_and_blocked_ids)
     return cells.annotate(listing_count=Count("*")).union(
         hidden_cells.annotate(listing_count=-Count("*")), all=True
